@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { blockedMemberSchema, userSchema } from './account';
+import { areaSchema } from './area';
+import { commentSchema } from './comment';
+import { idSchema, timestampSchema } from './common';
+import { entranceSchema } from './entrance';
+import { favouriteSchema } from './favourite';
+import { reportSchema } from './moderation';
+import { starsSchema } from './rating';
+
+export const accountExportSchema = z.object({
+  user: userSchema,
+  areas: z.array(areaSchema),
+  entrances: z.array(entranceSchema),
+  /** `stars` is null for a rating that was removed. */
+  ratings: z.array(
+    z.object({ areaId: idSchema, stars: starsSchema.nullable(), updatedAt: timestampSchema })
+  ),
+  comments: z.array(commentSchema),
+  favourites: z.array(favouriteSchema.omit({ area: true })),
+  removedFavourites: z.array(z.object({ areaId: idSchema, removedAt: timestampSchema })),
+  /** Without `reportedText`, which is another member's and may be hidden. */
+  reports: z.array(reportSchema.omit({ reportedText: true })),
+  blocks: z.array(blockedMemberSchema),
+  sessions: z.array(z.object({ createdAt: timestampSchema, lastUsedAt: timestampSchema })),
+});
+export type AccountExport = z.infer<typeof accountExportSchema>;
