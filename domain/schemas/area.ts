@@ -90,18 +90,21 @@ export type AreaDetails = z.infer<typeof areaDetailsSchema>;
 const outlineFields = { geometry: polygonSchema.optional(), circle: circleSchema.optional() };
 const outlineChoiceIssue = { path: ['geometry'], message: 'Give either geometry or circle' };
 
+const entranceListSchema = z
+  .array(entranceCreateSchema)
+  .max(
+    MAX_MEMBER_ENTRANCES_PER_AREA,
+    `An area can have at most ${MAX_MEMBER_ENTRANCES_PER_AREA} entrances`
+  );
+
+export const NO_ENTRANCE_MESSAGE = 'Add at least one entrance';
+
 export const areaCreateSchema = areaDetailsSchema
   .extend({
     ...outlineFields,
     description: areaDetailsSchema.shape.description.default(''),
     facts: areaDetailsSchema.shape.facts.default([]),
-    entrances: z
-      .array(entranceCreateSchema)
-      .min(1, 'Add at least one entrance')
-      .max(
-        MAX_MEMBER_ENTRANCES_PER_AREA,
-        `An area can have at most ${MAX_MEMBER_ENTRANCES_PER_AREA} entrances`
-      ),
+    entrances: entranceListSchema.min(1, NO_ENTRANCE_MESSAGE),
     allowDuplicate: z.boolean().optional(),
   })
   .refine((area) => Boolean(area.geometry) !== Boolean(area.circle), outlineChoiceIssue);
@@ -109,6 +112,12 @@ export type AreaCreate = z.infer<typeof areaCreateSchema>;
 
 export const areaUpdateSchema = areaDetailsSchema
   .partial()
-  .extend({ ...outlineFields, updatedAt: timestampSchema })
+  .extend({
+    ...outlineFields,
+    /** Entrances to add or replace, by id, in the same transaction. Unlisted ones stay. */
+    entrances: entranceListSchema.optional(),
+    removedEntranceIds: z.array(idSchema).optional(),
+    updatedAt: timestampSchema,
+  })
   .refine((area) => !(area.geometry && area.circle), outlineChoiceIssue);
 export type AreaUpdate = z.infer<typeof areaUpdateSchema>;
