@@ -1,0 +1,131 @@
+import anyAscii from 'any-ascii';
+
+const APOSTROPHE_PATTERN = /['`´‘’ʻʼ′\u00AD]/g;
+const SEPARATOR_PATTERN = /[^\p{L}\p{N}\p{M}]+/u;
+const LATIN_WORD_PATTERN = /^[\p{Script=Latin}\p{M}]+$/u;
+const FOLDED_WORD_PATTERN = /^[a-z0-9]*$/;
+const SAINT_SPELLINGS = ['saint', 'sankt', 'st'];
+
+const MAX_PREFIX_ONLY_LENGTH = 2;
+const TYPO_TERM_LENGTH = { min: 4, max: 30 };
+// A short term with a typo is part of too many unrelated names, so it must be a whole word.
+const MAX_WHOLE_WORD_TYPO_LENGTH = 6;
+
+/** Stands for any one character in a typo variant, as it does in SQL's LIKE. */
+export const WILDCARD = '_';
+
+export interface SearchTerm {
+  /** Holds only a-z and 0-9, so it is safe inside a LIKE pattern or a regular expression. */
+  text: string;
+  /** True for one or two Latin letters, which match only the start of a word. */
+  isPrefixOnly: boolean;
+}
+
+/** In both columns every word has a space on either side. */
+export interface SearchColumns {
+  /** The folded name and alternate names, two spaces apart. */
+  searchName: string;
+  /** The distinct folded words of the names and the description. */
+  searchText: string;
+}
+
+function splitWords(text: string): string[] {
+  return text
+    .replace(APOSTROPHE_PATTERN, '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .split(SEPARATOR_PATTERN);
+}
+
+function foldWord(word: string): string {
+  if (FOLDED_WORD_PATTERN.test(word)) return word;
+  return anyAscii(word)
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
+}
+
+/** Transliterates `text` to words of a-z and 0-9, dropping case, accents and punctuation. */
+export function foldWords(text: string): string[] {
+  return splitWords(text).map(foldWord).filter(Boolean);
+}
+
+/** Joins the folded words with single spaces, and spells St and Sankt as `saint`. */
+export function foldText(text: string): string {
+  return foldWords(text)
+    .map((word) => (SAINT_SPELLINGS.includes(word) ? 'saint' : word))
+    .join(' ');
+}
+
+/** Stores every spelling of Saint, so that a partly typed one matches too. */
+function listIndexedWords(text: string): string[] {
+  return foldWords(text).flatMap((word) =>
+    SAINT_SPELLINGS.includes(word) ? SAINT_SPELLINGS : word
+  );
+}
+
+export function buildSearchColumns(area: {
+  name: string;
+  alternateNames: string[];
+  description: string;
+}): SearchColumns {
+  const names = [area.name, ...area.alternateNames].map(listIndexedWords);
+  const distinctWords = new Set([...names.flat(), ...listIndexedWords(area.description)]);
+  return {
+    searchName: names.map((words) => ` ${words.join(' ')} `).join(''),
+    searchText: ` ${[...distinctWords].join(' ')} `,
+  };
+}
+
+/** Returns no terms for an empty query, and null for punctuation alone, which matches nothing. */
+export function parseSearchTerms(query: string): SearchTerm[] | null {
+  const terms = [...new Set(splitWords(query))].flatMap((word) => {
+    const text = foldWord(word);
+    const isPrefixOnly = text.length <= MAX_PREFIX_ONLY_LENGTH && LATIN_WORD_PATTERN.test(word);
+    return text ? { text, isPrefixOnly } : [];
+  });
+  return terms.length === 0 && query.trim() !== '' ? null : terms;
+}
+
+/** Lists `word` after each possible deletion, substitution, insertion and adjacent transposition. */
+export function listTypoVariants(word: string): string[] {
+  const variants = new Set([word + WILDCARD]);
+  for (let index = 0; index < word.length; index += 1) {
+    const prefix = word.slice(0, index);
+    const suffix = word.slice(index + 1);
+    variants.add(prefix + suffix);
+    variants.add(prefix + WILDCARD + suffix);
+    variants.add(prefix + WILDCARD + word.slice(index));
+    variants.add(prefix + suffix.charAt(0) + word.charAt(index) + suffix.slice(1));
+  }
+  return [...variants];
+}
+
+/** Lists the substrings of `searchName` that are one typo away from `term`. */
+export function listTermCorrections({ text }: SearchTerm): string[] {
+  if (text.length < TYPO_TERM_LENGTH.min || text.length > TYPO_TERM_LENGTH.max) return [];
+  const variants = listTypoVariants(text);
+  return text.length > MAX_WHOLE_WORD_TYPO_LENGTH ? variants : variants.map((word) => ` ${word} `);
+}
+
+export type TextMatcher = (columns: SearchColumns) => boolean;
+
+/** Every term must be the start of any word, or any part of a name. */
+export function createExactMatcher(terms: SearchTerm[]): TextMatcher {
+  return ({ searchName, searchText }) =>
+    terms.every(
+      ({ text, isPrefixOnly }) =>
+        searchText.includes(` ${text}`) || (!isPrefixOnly && searchName.includes(text))
+    );
+}
+
+/** One term may match a name with one typo; the others must match exactly. */
+export function createTypoMatcher(terms: SearchTerm[]): TextMatcher {
+  const matchers = terms.flatMap((term): TextMatcher[] => {
+    const corrections = listTermCorrections(term);
+    if (corrections.length === 0) return [];
+    const pattern = new RegExp(corrections.join('|').replaceAll(WILDCARD, '.'));
+    const matchOtherTerms = createExactMatcher(terms.filter((other) => other !== term));
+    return [(columns) => pattern.test(columns.searchName) && matchOtherTerms(columns)];
+  });
+  return (columns) => matchers.some((matchText) => matchText(columns));
+}
