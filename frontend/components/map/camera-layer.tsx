@@ -1,0 +1,33 @@
+import type { Camera } from '@ferngate/domain/projection';
+import type { ReactElement, ReactNode } from 'react';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { getCameraTransform } from '@/lib/camera-motion';
+
+interface CameraLayerProps {
+  drawnCamera: Camera;
+  liveCamera: SharedValue<Camera>;
+  /** How far the layer extends past each edge of its parent. */
+  overscan: number;
+  children: ReactNode;
+}
+
+/** Follows the live camera by transforming children that were drawn for `drawnCamera`. */
+export function CameraLayer({
+  drawnCamera,
+  liveCamera,
+  overscan,
+  children,
+}: CameraLayerProps): ReactElement {
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: getCameraTransform(drawnCamera, liveCamera.get()),
+  }));
+  const edges = { top: -overscan, right: -overscan, bottom: -overscan, left: -overscan };
+
+  return (
+    <Animated.View
+      pointerEvents="box-none"
+      style={[{ position: 'absolute', ...edges }, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
