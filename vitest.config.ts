@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -13,6 +14,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
+          alias: { '@': join(import.meta.dirname, 'frontend') },
           include: ['{backend,dev,bench}/test/**/*.test.ts'],
           globalSetup: ['backend/test/support/global-setup.ts'],
           testTimeout: 120_000,

@@ -5,7 +5,7 @@ import { commentSchema } from './comment';
 import { idSchema, timestampSchema } from './common';
 import { entranceSchema } from './entrance';
 import { favouriteSchema } from './favourite';
-import { reportSchema } from './moderation';
+import { ownReportSchema } from './moderation';
 import { starsSchema } from './rating';
 
 export const accountExportSchema = z.object({
@@ -19,8 +19,7 @@ export const accountExportSchema = z.object({
   comments: z.array(commentSchema),
   favourites: z.array(favouriteSchema.omit({ area: true })),
   removedFavourites: z.array(z.object({ areaId: idSchema, removedAt: timestampSchema })),
-  /** Without `reportedText`, which is another member's and may be hidden. */
-  reports: z.array(reportSchema.omit({ reportedText: true })),
+  reports: z.array(ownReportSchema),
   blocks: z.array(blockedMemberSchema),
   sessions: z.array(z.object({ createdAt: timestampSchema, lastUsedAt: timestampSchema })),
 });

@@ -9,11 +9,12 @@ export const TARGET_TYPES = ['area', 'comment'] as const;
 export const REPORT_REASONS = ['wrong', 'duplicate', 'offensive', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 export const REPORT_STATES = ['open', 'resolved', 'dismissed'] as const;
+/** Each is a route: POST /moderation/{action}. */
+export const CASE_ACTIONS = ['hide', 'dismiss', 'restore', 'reopen'] as const;
+export type CaseAction = (typeof CASE_ACTIONS)[number];
 export const MODERATION_ACTIONS = [
-  'hide',
+  ...CASE_ACTIONS,
   'auto_hide',
-  'dismiss',
-  'restore',
   'merge',
   'suspend',
   'unsuspend',
@@ -42,6 +43,15 @@ export const reportSchema = targetSchema.extend({
   createdAt: timestampSchema,
 });
 export type Report = z.infer<typeof reportSchema>;
+
+/** For the reporter: without the reported text, which is another member's and may be hidden. */
+export const ownReportSchema = reportSchema.omit({ reportedText: true });
+export type OwnReport = z.infer<typeof ownReportSchema>;
+
+/** The text of an area that a report keeps. */
+export function getReportableText(area: { name: string; description: string }): string {
+  return `${area.name}\n${area.description}`.trim();
+}
 
 const caseFields = {
   targetId: idSchema,
