@@ -1,0 +1,22 @@
+import { cp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { dependencies } from './package.json';
+
+const outputDirectory = join(import.meta.dirname, 'dist');
+
+await rm(outputDirectory, { recursive: true, force: true });
+await build({
+  entryPoints: [join(import.meta.dirname, 'main.ts')],
+  outdir: outputDirectory,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // The domain workspace is TypeScript source, so it is bundled; Node loads the rest.
+  external: Object.keys(dependencies).filter((name) => name !== '@ferngate/domain'),
+});
+await cp(join(import.meta.dirname, 'db/migrations'), join(outputDirectory, 'migrations'), {
+  recursive: true,
+});
