@@ -36,6 +36,16 @@ export function findCellRange([west, south, east, north]: Bbox, zoom: number): C
   return { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
 }
 
+export function getCellRangeBbox(range: CellRange, zoom: number): Bbox {
+  const cellSize = getCellSizeDegrees(zoom);
+  return [
+    range.minX * cellSize - 180,
+    range.minY * cellSize - 90,
+    (range.maxX + 1) * cellSize - 180,
+    (range.maxY + 1) * cellSize - 90,
+  ];
+}
+
 export function containsCell(range: CellRange, { x, y }: GridCell): boolean {
   return x >= range.minX && x <= range.maxX && y >= range.minY && y <= range.maxY;
 }

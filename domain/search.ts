@@ -12,10 +12,6 @@ interface Ranked {
   distanceM: number;
 }
 
-interface RankedArea extends Ranked {
-  area: Area;
-}
-
 /** Rounds to millimetres, as the server does, so that floating-point error cannot break a tie. */
 function measureRoundedDistanceM(from: LatLon, to: LatLon): number {
   return Math.round(measureDistanceM(from, to) * 1000) / 1000;
@@ -25,10 +21,10 @@ function compareByDistance(left: Ranked, right: Ranked): number {
   return left.distanceM - right.distanceM || (left.id < right.id ? -1 : 1);
 }
 
-function compareByRating(left: RankedArea, right: RankedArea): number {
+function compareByRating(left: AreaCard, right: AreaCard): number {
   return (
-    right.area.ratingAvg - left.area.ratingAvg ||
-    right.area.ratingCount - left.area.ratingCount ||
+    right.ratingAvg - left.ratingAvg ||
+    right.ratingCount - left.ratingCount ||
     compareByDistance(left, right)
   );
 }
@@ -73,23 +69,32 @@ export function toAreaCard(area: Area, centre: LatLon): AreaCard {
   };
 }
 
-/** Returns every active area within the radius that passes the filter, in `sort` order. */
-export function findMatchingAreas(
-  areas: Area[],
-  query: TripPackQuery,
-  sort: SortOrder = 'distance'
-): Area[] {
-  const candidates = areas
-    .map((area) => ({ id: area.id, distanceM: measureAreaDistanceM(area, query.centre), area }))
-    .filter(({ distanceM }) => distanceM <= query.radiusKm * 1000)
-    .sort(sort === 'rating' ? compareByRating : compareByDistance)
-    .map(({ area }) => area);
+function filterAreas(areas: Area[], query: TripPackQuery): Area[] {
+  const candidates = areas.filter(
+    (area) => measureAreaDistanceM(area, query.centre) <= query.radiusKm * 1000
+  );
   return candidates.filter(createAreaMatcher(query, candidates));
+}
+
+export function sortAreaCards(cards: AreaCard[], sort: SortOrder): AreaCard[] {
+  return [...cards].sort(sort === 'rating' ? compareByRating : compareByDistance);
+}
+
+/** Returns every active area within the radius that passes the filter, nearest first. */
+export function findMatchingAreas(areas: Area[], query: TripPackQuery): Area[] {
+  return filterAreas(areas, query)
+    .map((area) => ({ id: area.id, distanceM: measureAreaDistanceM(area, query.centre), area }))
+    .sort(compareByDistance)
+    .map(({ area }) => area);
+}
+
+/** Returns the cards of every match, in order. */
+export function findAreaCards(areas: Area[], query: Omit<SearchQuery, 'page'>): AreaCard[] {
+  const cards = filterAreas(areas, query).map((area) => toAreaCard(area, query.centre));
+  return sortAreaCards(cards, query.sort);
 }
 
 /** The in-memory equivalent of GET /areas with `centre`. */
 export function searchAreas(areas: Area[], query: SearchQuery): Page<AreaCard> {
-  const matches = findMatchingAreas(areas, query, query.sort).slice(0, MAX_SEARCH_PAGE * PAGE_SIZE);
-  const { items, nextPage } = slicePage(matches, query.page);
-  return { items: items.map((area) => toAreaCard(area, query.centre)), nextPage };
+  return slicePage(findAreaCards(areas, query).slice(0, MAX_SEARCH_PAGE * PAGE_SIZE), query.page);
 }

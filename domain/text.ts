@@ -86,25 +86,38 @@ export function parseSearchTerms(query: string): SearchTerm[] | null {
   return terms.length === 0 && query.trim() !== '' ? null : terms;
 }
 
+/** Swaps the characters at `index` and `index + 1`. */
+export function transposeCharacters(text: string, index: number): string {
+  return text.slice(0, index) + text.charAt(index + 1) + text.charAt(index) + text.slice(index + 2);
+}
+
 /** Lists `word` after each possible deletion, substitution, insertion and adjacent transposition. */
 export function listTypoVariants(word: string): string[] {
   const variants = new Set([word + WILDCARD]);
   for (let index = 0; index < word.length; index += 1) {
     const prefix = word.slice(0, index);
-    const suffix = word.slice(index + 1);
-    variants.add(prefix + suffix);
-    variants.add(prefix + WILDCARD + suffix);
+    variants.add(prefix + word.slice(index + 1));
+    variants.add(prefix + WILDCARD + word.slice(index + 1));
     variants.add(prefix + WILDCARD + word.slice(index));
-    variants.add(prefix + suffix.charAt(0) + word.charAt(index) + suffix.slice(1));
+    variants.add(transposeCharacters(word, index));
   }
   return [...variants];
 }
 
+/**
+ * Returns what `searchName` must contain, give or take a typo: the term, between spaces if it must
+ * be a whole word. Returns null for a term whose length allows no typo.
+ */
+export function getTypoTarget({ text }: SearchTerm): string | null {
+  if (text.length < TYPO_TERM_LENGTH.min || text.length > TYPO_TERM_LENGTH.max) return null;
+  return text.length > MAX_WHOLE_WORD_TYPO_LENGTH ? text : ` ${text} `;
+}
+
 /** Lists the substrings of `searchName` that are one typo away from `term`. */
-export function listTermCorrections({ text }: SearchTerm): string[] {
-  if (text.length < TYPO_TERM_LENGTH.min || text.length > TYPO_TERM_LENGTH.max) return [];
-  const variants = listTypoVariants(text);
-  return text.length > MAX_WHOLE_WORD_TYPO_LENGTH ? variants : variants.map((word) => ` ${word} `);
+export function listTermCorrections(term: SearchTerm): string[] {
+  const target = getTypoTarget(term);
+  if (target === null) return [];
+  return listTypoVariants(term.text).map((variant) => target.replace(term.text, variant));
 }
 
 export type TextMatcher = (columns: SearchColumns) => boolean;
@@ -124,7 +137,7 @@ export function createTypoMatcher(terms: SearchTerm[]): TextMatcher {
     const corrections = listTermCorrections(term);
     if (corrections.length === 0) return [];
     const pattern = new RegExp(corrections.join('|').replaceAll(WILDCARD, '.'));
-    const matchOtherTerms = createExactMatcher(terms.filter((other) => other !== term));
+    const matchOtherTerms = createExactMatcher(terms.filter((other) => other.text !== term.text));
     return [(columns) => pattern.test(columns.searchName) && matchOtherTerms(columns)];
   });
   return (columns) => matchers.some((matchText) => matchText(columns));

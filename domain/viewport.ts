@@ -37,7 +37,12 @@ export interface ClusterGrid {
 /** A cluster is a whole grid cell that touches the viewport, so panning does not move it. */
 export function findClusterGrid(boxes: Bbox[]): ClusterGrid {
   const zoom = findFinestZoom(boxes, MAX_CLUSTER_CELL_COUNT);
-  return { zoom, ranges: boxes.map((box) => findCellRange(box, zoom)) };
+  const ranges = boxes.map((box) => findCellRange(box, zoom));
+  const [first, second] = ranges;
+  // The two ends of a viewport that nearly circles the world can be in one column of cells.
+  if (first && second && second.maxX >= first.minX)
+    return { zoom, ranges: [{ ...first, minX: 0 }] };
+  return { zoom, ranges };
 }
 
 function intersectsBbox(left: Bbox, right: Bbox): boolean {

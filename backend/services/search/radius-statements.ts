@@ -1,0 +1,144 @@
+import { EARTH_RADIUS_M } from '@ferngate/domain/geometry';
+import type { SortOrder } from '@ferngate/domain/schemas/search';
+import { sql, type SQL } from 'drizzle-orm';
+import { RATING_RANK } from '../../db/schema/area-index';
+import { FILTER_CONDITIONS, TOKEN_CONDITION, type TextMode } from './filter';
+import { toConstantSql, type Statement } from './statement';
+
+export type ItemFormat = 'card' | 'id';
+
+export interface StatementOptions {
+  textMode: TextMode;
+  sort: SortOrder;
+  format: ItemFormat;
+}
+
+const EARTH_RADIUS = sql`${toConstantSql(EARTH_RADIUS_M)}::float8`;
+
+/** The haversine of the angle between the search centre and `location`. */
+const HAVERSINE = sql`
+  sin((location[1] - request.lat_radians) / 2) ^ 2
+  + request.lat_cosine * cos(location[1]) * sin((location[0] - request.lon_radians) / 2) ^ 2`;
+
+/** Rounds to millimetres, so that floating-point error cannot break a tie. */
+function toMetresSql(haversine: SQL): SQL {
+  return sql`round(2000 * ${EARTH_RADIUS} * asin(sqrt(least(${haversine}, 1)))) / 1000`;
+}
+
+const ORDERINGS: Record<SortOrder, SQL> = {
+  distance: sql`distance_m, id`,
+  rating: sql`rating_avg desc, rating_count desc, distance_m, id`,
+};
+
+const ITEMS: Record<ItemFormat, SQL> = {
+  id: sql`id::text`,
+  card: sql`(
+    select concat(
+      '{', fields, ',"distanceM":', distance_m,
+      ',"nearestEntrance":', (
+        select coalesce(entrance, 'null')
+        from (select unnest(points) as location, unnest(entrances) as entrance) candidate
+        where ${toMetresSql(HAVERSINE)} = distance_m limit 1
+      ),
+      ',"ratingAvg":', rating_avg, ',"ratingCount":', rating_count, ',"sketch":', sketch, '}'
+    )
+    from area_cards where area_cards.id = page.id
+  )`,
+};
+
+const DISTANCE = sql`(
+  select ${toMetresSql(sql`min(${HAVERSINE})`)} from (select unnest(points) as location) locations
+)`;
+
+const CANDIDATE_COLUMNS = sql`id, rating_avg, rating_count, points, ${DISTANCE} as distance_m`;
+
+/**
+ * A radius that holds the nearest `row_limit` matches: the greatest distance among any `row_limit`
+ * of them. Null if there are fewer among the first `scan_limit` areas and the region holds more.
+ */
+function buildScanRadiusQuery(condition: SQL): SQL {
+  return sql`
+    select case
+      when count(*) = request.row_limit then least(max(${DISTANCE}), request.radius_m)
+      when not exists (select from area_search where bounds && request.box offset request.scan_limit)
+        then request.radius_m
+    end as radius_m
+    from (
+      select points from (
+        select * from area_search where bounds && request.box
+        order by bounds <-> request.centre limit request.scan_limit
+      ) scanned
+      where ${condition} limit request.row_limit
+    ) sample`;
+}
+
+/** A box around the scan radius, and its copy on the other side of the 180th meridian. */
+const SCAN_BOXES = sql`(
+  select array[scan_box, scan_box - point(sign(request.centre[0]) * 360, 0)]
+  from
+    lateral (select degrees((scan.radius_m + 0.001) / ${EARTH_RADIUS}) as lat_span) latitude,
+    lateral (
+      select least(180, lat_span / cos(radians(least(90, abs(request.centre[1]) + lat_span)))) as lon_span
+    ) longitude,
+    lateral (
+      select box(point(-lon_span, -lat_span), point(lon_span, lat_span)) + request.centre as scan_box offset 0
+    ) unwrapped
+)::box[]`;
+
+function buildScanCandidateQuery(condition: SQL, sort: SortOrder): SQL {
+  const nearest = sql`
+    select ${CANDIDATE_COLUMNS} from area_search where bounds && any(${SCAN_BOXES}) and ${condition}`;
+  if (sort === 'distance') return nearest;
+
+  return sql`
+    with top_rated as (
+      select ${CANDIDATE_COLUMNS} from area_search
+      where rating_count > 0 and bounds && request.box and ${condition} and ${DISTANCE} <= request.radius_m
+      order by ${RATING_RANK} <-> 6::float8
+      fetch first (request.row_limit) rows with ties
+    )
+    select * from top_rated
+    union all
+    ${nearest} and rating_count = 0 and (select count(*) from top_rated) < request.row_limit`;
+}
+
+/** Returns `COUNT;ITEMS`: the number of matches up to `row_limit`, then the page's items. */
+function buildPageQuery(candidateQuery: SQL, { sort, format }: StatementOptions): SQL {
+  // OFFSET 0 keeps the radius test out of the subquery, where it would compute each distance again.
+  return sql`
+    with matches as (
+      select * from (${candidateQuery} offset 0) candidates
+      where distance_m <= request.radius_m
+      order by ${ORDERINGS[sort]} limit request.row_limit
+    )
+    select concat((select count(*) from matches), ';', array_to_string(array(
+      select ${ITEMS[format]}
+      from (select * from matches offset request.row_offset limit request.page_size) page
+    ), ','))`;
+}
+
+/** Searches outwards from the centre. Returns no row if the filter is too selective for that. */
+export function createScanStatement(options: StatementOptions): Statement {
+  const condition = FILTER_CONDITIONS[options.textMode];
+  return {
+    name: `search_scan_${options.textMode}_${options.sort}_${options.format}`,
+    buildQuery: () => sql`
+      select (${buildPageQuery(buildScanCandidateQuery(condition, options.sort), options)})
+      from (${buildScanRadiusQuery(condition)} offset 0) scan
+      where scan.radius_m is not null`,
+  };
+}
+
+/** Reads every match in the region through the token index. */
+export function createTokenStatement(options: StatementOptions): Statement {
+  return {
+    name: `search_tokens_${options.textMode}_${options.sort}_${options.format}`,
+    buildQuery: () =>
+      buildPageQuery(
+        sql`
+          select ${CANDIDATE_COLUMNS} from (select * from area_search where ${TOKEN_CONDITION} offset 0) indexed
+          where bounds && request.box and ${FILTER_CONDITIONS[options.textMode]}`,
+        options
+      ),
+  };
+}
