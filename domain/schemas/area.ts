@@ -79,7 +79,7 @@ export type Area = z.infer<typeof areaSchema>;
 
 export const areaDetailsSchema = z.object({
   name: createTextSchema('Name', TEXT_LIMITS.areaName),
-  type: areaTypeSchema,
+  type: z.enum(AREA_TYPES, 'Choose a type'),
   description: createTextSchema('Description', TEXT_LIMITS.areaDescription),
   facts: z
     .array(visitFactSchema)
