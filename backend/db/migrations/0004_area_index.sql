@@ -3,26 +3,37 @@
 --   r: a whole number of stars that the average reaches; c: a grid cell that the area touches.
 CREATE FUNCTION build_search_tokens(
   search_name text, search_text text, flags integer, rating_avg float8, bounds box
-) RETURNS tsvector LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 10000 AS $$
-  SELECT array_to_tsvector(ARRAY(
-    SELECT 'w' || left(unnest(string_to_array(trim(search_text), ' ')), 4)
-    UNION ALL
-    SELECT 'n' || substr(search_name, generate_series(1, length(search_name) - 1), 3)
-    UNION ALL
-    SELECT 'f' || flag_bit FROM generate_series(0, 15) flag_bit WHERE flags >> flag_bit & 1 = 1
-    UNION ALL
-    SELECT 'r' || generate_series(1, floor(rating_avg)::integer)
-    UNION ALL
-    SELECT concat('c', zoom, 'x', x, 'y', generate_series(
-      floor(((bounds[1])[1] + 90) / cell_size)::integer, floor(((bounds[0])[1] + 90) / cell_size)::integer
-    ))
-    FROM (
-      SELECT zoom, cell_size, generate_series(
-        floor(((bounds[1])[0] + 180) / cell_size)::integer, floor(((bounds[0])[0] + 180) / cell_size)::integer
-      ) AS x
-      FROM (SELECT zoom, 360 / 2::float8 ^ zoom AS cell_size FROM unnest(ARRAY[2, 5, 8, 10]) zoom) grid
-    ) grid_column
-  ))
+) RETURNS tsvector LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 10000 AS $$
+DECLARE
+  tokens text[] := (ARRAY['r1', 'r2', 'r3', 'r4', 'r5'])[:floor(rating_avg)];
+  north_east point := bounds[0] + point(180, 90);
+  south_west point := bounds[1] + point(180, 90);
+  word text;
+  zoom integer;
+  cell_size float8;
+BEGIN
+  FOREACH word IN ARRAY string_to_array(trim(search_text), ' ') LOOP
+    tokens := tokens || ('w' || left(word, 4));
+  END LOOP;
+  FOR start_index IN 1 .. length(search_name) - 1 LOOP
+    tokens := tokens || ('n' || substr(search_name, start_index, 3));
+  END LOOP;
+  FOR flag_bit IN 0 .. 30 LOOP
+    EXIT WHEN flags >> flag_bit = 0;
+    IF flags >> flag_bit & 1 = 1 THEN
+      tokens := tokens || ('f' || flag_bit);
+    END IF;
+  END LOOP;
+  FOREACH zoom IN ARRAY ARRAY[2, 5, 8, 10] LOOP
+    cell_size := 360::float8 / (1 << zoom);
+    FOR x IN floor(south_west[0] / cell_size) .. floor(north_east[0] / cell_size) LOOP
+      FOR y IN floor(south_west[1] / cell_size) .. floor(north_east[1] / cell_size) LOOP
+        tokens := tokens || concat('c', zoom, 'x', x, 'y', y);
+      END LOOP;
+    END LOOP;
+  END LOOP;
+  RETURN array_to_tsvector(tokens);
+END
 $$;--> statement-breakpoint
 CREATE TABLE "area_cards" (
 	"id" uuid PRIMARY KEY NOT NULL,

@@ -46,6 +46,9 @@ export const areaSearch = pgTable(
     index('area_search_rating_index')
       .using('gist', table.bounds, RATING_RANK)
       .where(sql`rating_count > 0`),
+    index('area_search_featured_index')
+      .on(table.ratingCount)
+      .where(sql`rating_avg >= 4`),
     // Every search would have to read the pending list that fastupdate keeps.
     index('area_search_tokens_index').using('gin', SEARCH_TOKENS).with({ fastupdate: 'off' }),
   ]
