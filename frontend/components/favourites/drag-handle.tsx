@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { IconButton } from '@/components/ui/icon-button';
+
+/** Less than a scroll view needs, so that the handle wins the touch. */
+const ACTIVATION_DISTANCE = 5;
+
+export interface DragCallbacks {
+  onDragStart(): void;
+  onDragMove(translationY: number): void;
+  onDragEnd(isCompleted: boolean): void;
+}
+
+interface DragHandleProps extends DragCallbacks {
+  label: string;
+  onPress(): void;
+}
+
+export function DragHandle({
+  label,
+  onPress,
+  onDragStart,
+  onDragMove,
+  onDragEnd,
+}: DragHandleProps): ReactNode {
+  // The handle itself moves when the list scrolls, so the drag is measured in the window.
+  const startY = useSharedValue(0);
+  const hasDragged = useSharedValue(false);
+  const pan = Gesture.Pan()
+    .withTestId(label)
+    .runOnJS(true)
+    .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onBegin((event) => startY.set(event.absoluteY))
+    .onStart(() => {
+      hasDragged.set(true);
+      onDragStart();
+    })
+    .onUpdate((event) => onDragMove(event.absoluteY - startY.get()))
+    .onEnd((_, isCompleted) => onDragEnd(isCompleted));
+
+  return (
+    <GestureDetector gesture={pan}>
+      <View collapsable={false}>
+        <IconButton
+          icon="drag"
+          variant="plain"
+          colour="muted-foreground"
+          label={label}
+          onPressIn={() => hasDragged.set(false)}
+          onPress={() => !hasDragged.get() && onPress()}
+        />
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Area } from '@ferngate/domain/schemas/area';
+import { useQuery } from '@tanstack/react-query';
+import { usePendingChanges } from '@/hooks/use-outbox';
+import { hasStatus } from '@/lib/errors';
+import { getDataLayer } from '@/services/active-data-layer';
+import { getAreaOptions } from '@/services/cache/area-query';
+import { applyRatingChange, findLastRatingChange } from '@/services/outbox/apply-changes';
+
+interface AreaResult {
+  /** The survivor when the requested area was merged, so its id may differ. */
+  area: Area | undefined;
+  /** Whether `area` includes a rating that has not been sent yet. */
+  isRatingPending: boolean;
+  isLoading: boolean;
+  /** Null while a saved copy is shown. */
+  error: Error | null;
+  refetch(): unknown;
+}
+
+export function useArea(areaId: string | undefined): AreaResult {
+  const { data, error, isLoading, refetch } = useQuery(getAreaOptions(getDataLayer(), areaId));
+  const changes = usePendingChanges();
+  const area = hasStatus(error, 404) ? undefined : data;
+  const ratingChange = area && findLastRatingChange(changes, area.id);
+  return {
+    area: area && ratingChange ? applyRatingChange(area, ratingChange) : area,
+    isRatingPending: ratingChange !== undefined,
+    isLoading,
+    error: area ? null : error,
+    refetch: () => refetch(),
+  };
+}

@@ -1,0 +1,45 @@
+import type { Viewport, ViewportQuery } from '@ferngate/domain/schemas/search';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { usePendingChanges } from '@/hooks/use-outbox';
+import { useSavedAreas } from '@/hooks/use-saved-areas';
+import { queryKeys } from '@/lib/query-keys';
+import { searchSavedViewport } from '@/lib/saved-search';
+import { getDataLayer } from '@/services/active-data-layer';
+import { applyRatingSummaries } from '@/services/outbox/apply-changes';
+
+interface ViewportResult {
+  /** The previous viewport's features while the next are loading. */
+  viewport: Viewport | undefined;
+  isLoading: boolean;
+  isFetching: boolean;
+  error: Error | null;
+  refetch(): unknown;
+}
+
+export function useViewport(query: ViewportQuery | null): ViewportResult {
+  const { data, error, isError, isFetching, isPlaceholderData, refetch } = useQuery({
+    queryKey: queryKeys.viewport(query),
+    queryFn: query ? ({ signal }) => getDataLayer().api.searchViewport(query, signal) : skipToken,
+    placeholderData: keepPreviousData,
+  });
+  const hasResponse = data !== undefined && !isPlaceholderData;
+  const saved = useSavedAreas({ isLoading: isFetching && !hasResponse, isError });
+  const changes = usePendingChanges();
+
+  const viewport = useMemo(() => {
+    const savedFeatures =
+      query && saved.areas && !hasResponse ? searchSavedViewport(saved.areas, query) : undefined;
+    const features = savedFeatures ?? data;
+    return features && { ...features, areas: applyRatingSummaries(features.areas, changes) };
+  }, [query, saved.areas, hasResponse, data, changes]);
+
+  const isLoading = !viewport && (isFetching || saved.isLoading);
+  return {
+    viewport,
+    isLoading,
+    isFetching,
+    error: viewport || isLoading ? null : error,
+    refetch: () => refetch(),
+  };
+}

@@ -1,0 +1,48 @@
+import { QueryCache, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/query-keys';
+import { ignoreCacheError } from '@/services/cache/cache-context';
+
+const STALE_TIME_MS = 30_000;
+
+/** Called for the response that a query keeps, and never for a cancelled or superseded one. */
+interface ResponseHandlers extends Record<string, unknown> {
+  onData?(data: unknown): Promise<void>;
+  onError?(error: Error): Promise<void>;
+}
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: ResponseHandlers;
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({
+      onSuccess: (data, query) => void query.meta?.onData?.(data).catch(ignoreCacheError),
+      onError: (error, query) => void query.meta?.onError?.(error).catch(ignoreCacheError),
+    }),
+    // Requests fail instead of pausing offline, and only once, so that Retry shows within 15 s.
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Marks queries for the next `refetchInvalidated`, so that many changes cause one request. */
+export function markInvalidated(queryClient: QueryClient, ...keys: QueryKey[]): void {
+  for (const queryKey of keys)
+    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+}
+
+export function refetchInvalidated(queryClient: QueryClient): void {
+  void queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => query.state.isInvalidated,
+  });
+}
+
+export function isServerQuery(query: Query): boolean {
+  return query.queryKey[0] !== queryKeys.saved[0];
+}

@@ -1,0 +1,6 @@
+/** Persists the session token between launches. */
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
