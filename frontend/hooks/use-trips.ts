@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { showToast } from '@/components/ui/toast';
-import { showErrorToast } from '@/lib/error-toast';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { queryKeys } from '@/lib/query-keys';
 import { getDataLayer } from '@/services/active-data-layer';
 import { readTrips, type Trip, type TripRequest } from '@/services/storage/trip-storage';
@@ -21,7 +21,7 @@ export function useTrips(): Trip[] {
   return useTripsQuery().data ?? [];
 }
 
-export function useSaveTrip(): UseMutationResult<number, Error, TripRequest> {
+export function useSaveTrip(): UseMutationResult<number, unknown, TripRequest> {
   return useMutation({
     mutationFn: (request) => saveTrip(getDataLayer(), request),
     onSuccess: (areaCount) =>

@@ -111,10 +111,7 @@ export function createApiClient(serverUrl: string, adapter?: AxiosAdapter): Api 
     listModerationLog: (page) => getPage('/moderation/log', page),
     listMergeCandidates: (areaId) =>
       unwrapItems(send('GET', '/moderation/merge-candidates', { params: { areaId } })),
-    hideTarget: (data) => send('POST', '/moderation/hide', { data }),
-    dismissReports: (data) => send('POST', '/moderation/dismiss', { data }),
-    restoreTarget: (data) => send('POST', '/moderation/restore', { data }),
-    reopenCase: (data) => send('POST', '/moderation/reopen', { data }),
+    applyCaseAction: (action, data) => send('POST', `/moderation/${action}`, { data }),
     mergeAreas: (data) => send('POST', '/moderation/merge', { data }),
     suspendMember: (userId) => send('PUT', `/moderation/suspensions/${userId}`),
     unsuspendMember: (userId) => send('DELETE', `/moderation/suspensions/${userId}`),

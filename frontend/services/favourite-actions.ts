@@ -1,5 +1,5 @@
 import { showToast } from '@/components/ui/toast';
-import { showErrorToast } from '@/lib/error-toast';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { getDataLayer } from '@/services/active-data-layer';
 import { readFavourites } from '@/services/cache/favourites-query';
 import { applyFavouriteChanges, type ShownFavourite } from '@/services/outbox/apply-changes';

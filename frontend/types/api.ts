@@ -21,6 +21,7 @@ import type { Page } from '@ferngate/domain/schemas/common';
 import type { Entrance, EntranceCreate, EntranceUpdate } from '@ferngate/domain/schemas/entrance';
 import type { Favourite, FavouriteUpdate } from '@ferngate/domain/schemas/favourite';
 import type {
+  CaseAction,
   CasePage,
   LogEntry,
   MergeCandidate,
@@ -106,11 +107,7 @@ export interface Api {
   listHiddenCases(page: number): Promise<CasePage>;
   listModerationLog(page: number): Promise<Page<LogEntry>>;
   listMergeCandidates(areaId: string): Promise<MergeCandidate[]>;
-  hideTarget(target: Target): Promise<void>;
-  dismissReports(target: Target): Promise<void>;
-  restoreTarget(target: Target): Promise<void>;
-  /** Undoes the moderator's own hide or dismissal. */
-  reopenCase(target: Target): Promise<void>;
+  applyCaseAction(action: CaseAction, target: Target): Promise<void>;
   mergeAreas(request: MergeRequest): Promise<MergeResult>;
   suspendMember(userId: string): Promise<void>;
   unsuspendMember(userId: string): Promise<void>;

@@ -15,9 +15,16 @@ interface Move {
   after: string | null;
 }
 
+interface NoteEdit {
+  favourite: ShownFavourite;
+  isOpen: boolean;
+  /** Changes at each opening, so that the form starts from the saved note. */
+  formKey: number;
+}
+
 export function FavouriteList({ favourites }: { favourites: ShownFavourite[] }): ReactNode {
   const [menuFavourite, setMenuFavourite] = useState<ShownFavourite | null>(null);
-  const [noteFavourite, setNoteFavourite] = useState<ShownFavourite | null>(null);
+  const [noteEdit, setNoteEdit] = useState<NoteEdit | null>(null);
   // Holds a dropped row in its new position while the move is being stored.
   const [move, setMove] = useState<Move | null>(null);
   const items = move ? moveFavourite(favourites, move.areaId, move.after) : favourites;
@@ -39,13 +46,17 @@ export function FavouriteList({ favourites }: { favourites: ShownFavourite[] }):
     setMove((current) => (current === startedMove ? null : current));
   }
 
+  function editNote(favourite: ShownFavourite): void {
+    setNoteEdit((previous) => ({ favourite, isOpen: true, formKey: (previous?.formKey ?? 0) + 1 }));
+  }
+
   function listActions(favourite: ShownFavourite): MenuItem[] {
     const index = items.findIndex(({ areaId }) => areaId === favourite.areaId);
     const actions: (MenuItem | false)[] = [
       {
         label: favourite.note ? 'Edit note' : 'Add a note',
         icon: 'pencil-outline',
-        onPress: () => setNoteFavourite(favourite),
+        onPress: () => editNote(favourite),
       },
       index > 0 && {
         label: 'Move up',
@@ -84,7 +95,7 @@ export function FavouriteList({ favourites }: { favourites: ShownFavourite[] }):
         favourite={favourite}
         actions={listActions(favourite)}
         handle={handle}
-        onEditNote={() => setNoteFavourite(favourite)}
+        onEditNote={() => editNote(favourite)}
       />
     );
   }
@@ -106,11 +117,12 @@ export function FavouriteList({ favourites }: { favourites: ShownFavourite[] }):
         items={menuFavourite ? listActions(menuFavourite) : []}
         onClose={() => setMenuFavourite(null)}
       />
-      {noteFavourite && (
+      {noteEdit && (
         <NoteSheet
-          key={noteFavourite.areaId}
-          favourite={noteFavourite}
-          onClosed={() => setNoteFavourite(null)}
+          key={noteEdit.formKey}
+          favourite={noteEdit.favourite}
+          visible={noteEdit.isOpen}
+          onClose={() => setNoteEdit({ ...noteEdit, isOpen: false })}
         />
       )}
     </>

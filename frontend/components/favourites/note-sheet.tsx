@@ -1,17 +1,16 @@
 import { TEXT_LIMITS } from '@ferngate/domain/limits';
 import { favouriteNoteSchema } from '@ferngate/domain/schemas/favourite';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useController, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/ui/button';
-import { askToConfirm } from '@/components/ui/confirm';
+import { confirmDiscard } from '@/components/ui/confirm-discard';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { getErrorMessage } from '@/lib/errors';
+import { useSchemaForm } from '@/hooks/use-schema-form';
 import { saveFavouriteNotes } from '@/services/favourite-actions';
 import type { ShownFavourite } from '@/services/outbox/apply-changes';
 
@@ -19,63 +18,41 @@ const notesSchema = z.object({ note: favouriteNoteSchema, mergedNotes: z.array(z
 
 interface NoteSheetProps {
   favourite: ShownFavourite;
-  /** Called once the sheet has closed for good, and can be unmounted. */
-  onClosed(): void;
+  visible: boolean;
+  onClose(): void;
 }
 
-export function NoteSheet({ favourite, onClosed }: NoteSheetProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(true);
-  const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(notesSchema),
+export function NoteSheet({ favourite, visible, onClose }: NoteSheetProps): ReactNode {
+  const { control, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: notesSchema,
     defaultValues: { note: favourite.note, mergedNotes: favourite.mergedNotes },
+    async onSubmit(notes) {
+      // Left out unless edited, so that a merge that happens meanwhile keeps its notes.
+      const areMergedNotesEdited = notes.mergedNotes.length < favourite.mergedNotes.length;
+      const update = areMergedNotesEdited ? notes : { note: notes.note };
+      if (await saveFavouriteNotes(favourite, update)) onClose();
+    },
   });
-  const { isDirty, isSubmitting } = formState;
-  const { value: mergedNotes, onChange: setMergedNotes } = useController({
-    control,
-    name: 'mergedNotes',
-  }).field;
-
-  async function saveNotes({ note }: z.infer<typeof notesSchema>): Promise<void> {
-    // Left out unless edited, so that a merge that happens meanwhile keeps its notes.
-    const notes =
-      mergedNotes.length === favourite.mergedNotes.length ? { note } : { note, mergedNotes };
-    try {
-      if (await saveFavouriteNotes(favourite, notes)) setIsOpen(false);
-    } catch (error) {
-      setError('note', { message: getErrorMessage(error) });
-    }
-  }
+  const { isDirty } = useFormState({ control });
+  const { field } = useController({ control, name: 'mergedNotes' });
+  const { value: mergedNotes, onChange: setMergedNotes } = field;
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      !isDirty ||
-      (await askToConfirm({
-        title: 'Discard your changes?',
-        message: 'This note hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
-    if (!canClose) return;
-    // The question has already taken the sheet off the screen.
-    if (isDirty) onClosed();
-    else setIsOpen(false);
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (
     <Sheet
-      visible={isOpen}
+      visible={visible}
       title={favourite.area?.name ?? 'Note'}
       onClose={requestClose}
-      onHidden={isOpen ? undefined : onClosed}
-      footer={
-        <Button label="Save note" loading={isSubmitting} onPress={handleSubmit(saveNotes)} />
-      }>
+      footer={<Button label="Save note" loading={isSubmitting} onPress={submit} />}>
       <FormTextField
         control={control}
         name="note"
         label="Your note"
         hint={`Only you can see it. Up to ${TEXT_LIMITS.favouriteNote.max} characters.`}
+        error={submitError}
         multiline
         autoFocus
       />

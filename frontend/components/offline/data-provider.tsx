@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { navigationRef } from '@/app/navigation-ref';
 import { showToast } from '@/components/ui/toast';
-import { showErrorToast } from '@/lib/error-toast';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { setDataLayer } from '@/services/active-data-layer';
 import { createDataLayer, type DataLayer } from '@/services/data-layer';
 import { subscribeToDeviceEvents } from '@/services/device-events';

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { askToConfirm } from '@/components/ui/confirm';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { showErrorToast } from '@/lib/error-toast';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { getDataLayer } from '@/services/active-data-layer';
 import { isPendingEntry, type OutboxEntry } from '@/services/outbox/change';
 

@@ -16,7 +16,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useSaveTrip } from '@/hooks/use-trips';
-import { showErrorToast } from '@/lib/error-toast';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { getDataLayer } from '@/services/active-data-layer';
 import type { Trip } from '@/services/storage/trip-storage';
 import { removeTrip } from '@/services/trips';

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { PersistStorage } from 'zustand/middleware';
-import { showErrorToast } from '@/lib/error-toast';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { appStorage } from '@/services/storage/app-storage';
 
 /**
