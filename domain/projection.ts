@@ -1,3 +1,4 @@
+import { EARTH_RADIUS_M, listParts, toLatLon } from './geometry';
 import type { LatLon } from './schemas/common';
 import type { Bbox, Outline, Ring } from './schemas/geometry';
 
@@ -35,7 +36,7 @@ export interface ScaleBar {
   label: string;
 }
 
-const EARTH_CIRCUMFERENCE_M = 40_030_229;
+const EARTH_CIRCUMFERENCE_M = 2 * Math.PI * EARTH_RADIUS_M;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 // Mercator's y is infinite at the poles.
 const MAX_LATITUDE = 89.9;
@@ -55,6 +56,10 @@ function toLatitude(worldY: number): number {
 
 function toLongitude(worldX: number): number {
   return (worldX - 0.5) * 360;
+}
+
+export function measurePixelDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
 export function createProjection(camera: Camera, size: Size): Projection {
@@ -132,12 +137,8 @@ export function encloseCircle({ lat, lon }: LatLon, radiusM: number): Bbox {
   return [lon - lonSpan, Math.max(-90, lat - latSpan), lon + lonSpan, Math.min(90, lat + latSpan)];
 }
 
-function listRings(outline: Outline): Ring[] {
-  return outline.type === 'Polygon' ? outline.coordinates : outline.coordinates.flat();
-}
-
 export function listVertices(outline: Outline): LatLon[] {
-  return listRings(outline).flatMap((ring) => ring.map(([lon, lat]) => ({ lat, lon })));
+  return listParts(outline).flat(2).map(toLatLon);
 }
 
 /** Builds open SVG path data, rounded to a tenth of a pixel and without repeated points. */
@@ -150,9 +151,10 @@ export function buildLinePath(points: readonly Point[]): string {
 
 /** Builds SVG path data, to be filled with the `evenodd` rule so that holes stay empty. */
 export function buildOutlinePath(outline: Outline, { project }: Projection): string {
-  return listRings(outline)
+  return listParts(outline)
+    .flat()
     .filter((ring) => ring.length > 0)
-    .map((ring) => `${buildLinePath(ring.map(([lon, lat]) => project({ lat, lon })))}Z`)
+    .map((ring) => `${buildLinePath(ring.map(toLatLon).map(project))}Z`)
     .join('');
 }
 

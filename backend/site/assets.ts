@@ -2,11 +2,10 @@ import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { Hono } from 'hono';
 import type { AppEnv } from '../api/context';
 import { sendText } from '../api/send';
-import { renderLogo } from './components/logo';
 import { AREA_STYLES } from './styles/areas';
 import { BASE_STYLES } from './styles/base';
 
@@ -26,7 +25,8 @@ const stylesheet = [...fonts.map((font) => font.styles), BASE_STYLES, AREA_STYLE
 
 /** The query changes with the content, so that a release is not shown with a cached stylesheet. */
 export const STYLESHEET_URL = `/assets/site.css?v=${hash('sha1', stylesheet).slice(0, 12)}`;
-export const LOGO_URL = '/assets/logo.svg';
+export const FAVICON_URL = '/assets/favicon.png';
+export const ICON_URL = '/assets/icon.png';
 
 export const assetRoutes = new Hono<AppEnv>();
 
@@ -35,13 +35,19 @@ assetRoutes.use('/assets/*', async (c, next) => {
   if (c.res.status < 400) c.header('Cache-Control', WEEK_CACHE_CONTROL);
 });
 assetRoutes.get('/assets/site.css', (c) => sendText(c, stylesheet, 'text/css; charset=utf-8'));
-assetRoutes.get(LOGO_URL, (c) => sendText(c, renderLogo(), 'image/svg+xml'));
 
-// One route for each file that the stylesheets name, so no request supplies a file path.
+/** Each file has a route of its own, so no request supplies a file path. */
+function addFileRoute(url: string, path: string, contentType: string): void {
+  assetRoutes.get(url, async (c) =>
+    c.body(await readFile(path), 200, { 'Content-Type': contentType })
+  );
+}
+
+for (const url of [FAVICON_URL, ICON_URL]) {
+  addFileRoute(url, join(import.meta.dirname, 'images', basename(url)), 'image/png');
+}
 for (const { directory, styles } of fonts) {
   for (const path of styles.match(FONT_PATH_PATTERN) ?? []) {
-    assetRoutes.get(`/assets/${path}`, async (c) =>
-      c.body(await readFile(join(directory, path)), 200, { 'Content-Type': 'font/woff2' })
-    );
+    addFileRoute(`/assets/${path}`, join(directory, path), 'font/woff2');
   }
 }

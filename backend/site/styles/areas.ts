@@ -23,11 +23,12 @@ summary { padding-block: 0.75rem; color: var(--primary); font-size: 0.875rem; fo
   fill: var(--tint); fill-opacity: 0.24; fill-rule: evenodd;
   stroke: var(--tint); stroke-width: 1.5; stroke-linejoin: round;
 }
-.type-name { color: var(--tint); }
+.type-name { color: var(--tint); font-weight: 600; }
 .rating strong { color: var(--foreground); }
 .rating .icon { color: var(--star); }
 
 .area { display: grid; gap: 2rem; align-items: start; }
+.actions > * { flex: 1 0 auto; }
 .figure { display: block; width: 100%; border-radius: 16px; background: var(--muted); font-size: 12px; }
 .figure .grid { stroke: var(--border); stroke-width: 0.7; }
 .figure .marker circle { fill: var(--tint); stroke: var(--card); stroke-width: 2; }
@@ -66,7 +67,9 @@ summary { padding-block: 0.75rem; color: var(--primary); font-size: 0.875rem; fo
   .site-footer, .link, .screen-only { display: none; }
   .area { gap: 1rem; }
   .figure { width: auto; height: 85mm; margin-inline: auto; }
+  .user-text { white-space: normal; }
   .entrances { columns: 2; }
+  .entrances:has(> :nth-child(17)) { columns: 4; zoom: 0.7; }
   .entrances > .entrance { border: 0; padding-block: 0.25rem; break-inside: avoid; }
 }
 `;

@@ -31,6 +31,7 @@ a { color: var(--primary); text-underline-offset: 3px; }
 .frame { width: 100%; max-width: 68rem; margin-inline: auto; padding-inline: 1rem; }
 .site-header { justify-content: space-between; padding-block: 0.5rem; }
 .brand { gap: 0.5rem; color: inherit; font-size: 1.375rem; }
+.brand img { border-radius: 8px; }
 .brand, .link { display: inline-flex; align-items: center; min-height: 44px; text-decoration: none; }
 .link { gap: 0.25rem; font-size: 0.875rem; font-weight: 600; }
 .link:hover { text-decoration: underline; }
