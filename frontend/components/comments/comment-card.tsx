@@ -1,0 +1,48 @@
+import { formatAge } from '@ferngate/domain/format';
+import type { Comment } from '@ferngate/domain/schemas/comment';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useSessionStore } from '@/store/session-store';
+import { HiddenBadge, PendingBadge } from './status-badges';
+
+interface CommentCardProps {
+  comment: Comment & { isPending: boolean };
+  /** The author's name on an area, and the area's name in the member's own list. */
+  title: string;
+  leading?: ReactNode;
+  onOpenMenu: () => void;
+}
+
+export function CommentCard({ comment, title, leading, onOpenMenu }: CommentCardProps): ReactNode {
+  const isSuspended = useSessionStore((state) => state.user?.suspended ?? false);
+  return (
+    <Card className="gap-2">
+      <View className="flex-row items-center gap-3">
+        {leading}
+        <View className="flex-1">
+          <Text variant="label">{title}</Text>
+          <Text variant="caption">
+            {formatAge(comment.createdAt)}
+            {comment.editedAt ? ' · edited' : ''}
+          </Text>
+        </View>
+        {!isSuspended && (
+          <IconButton
+            variant="plain"
+            icon="dots-horizontal"
+            colour="muted-foreground"
+            label={`Comment options: ${title}`}
+            className="-my-1 -mr-2"
+            onPress={onOpenMenu}
+          />
+        )}
+      </View>
+      <Text>{comment.text}</Text>
+      {comment.status === 'hidden' && <HiddenBadge />}
+      {comment.isPending && <PendingBadge />}
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { ApiError } from '@ferngate/domain/errors';
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  useForm,
+  type FieldPath,
+  type FieldValues,
+  type UseFormProps,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { getErrorMessage } from '@/lib/errors';
+
+interface SchemaFormOptions<Input extends FieldValues, Output> extends Pick<
+  UseFormProps<Input>,
+  'defaultValues' | 'values'
+> {
+  schema: z.ZodType<Output, Input>;
+  onSubmit: (values: Output) => Promise<void>;
+}
+
+interface SchemaForm<Input extends FieldValues, Output> extends Pick<
+  UseFormReturn<Input, unknown, Output>,
+  'control' | 'getValues' | 'reset' | 'setFocus'
+> {
+  submit: () => void;
+  isSubmitting: boolean;
+  /** The message of a rejection of `onSubmit` that names none of the form's fields. */
+  submitError: string | undefined;
+}
+
+/** A form that validates with `schema` and shows a rejection of `onSubmit` at the field it names. */
+export function useSchemaForm<Input extends FieldValues, Output>({
+  schema,
+  onSubmit,
+  ...formProps
+}: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
+  const {
+    control,
+    getValues,
+    handleSubmit,
+    reset,
+    setError,
+    setFocus,
+    formState: { errors, isSubmitting },
+  } = useForm<Input, unknown, Output>({ ...formProps, resolver: zodResolver(schema) });
+
+  function isFormField(field: string | undefined): field is FieldPath<Input> {
+    return field !== undefined && field in getValues();
+  }
+
+  function showSubmitError(error: unknown): void {
+    const field = error instanceof ApiError ? error.body.field : undefined;
+    setError(isFormField(field) ? field : 'root', { message: getErrorMessage(error) });
+  }
+
+  function submit(): void {
+    // The keyboard's return key stays active while the submit button is disabled.
+    if (isSubmitting) return;
+    void handleSubmit((values) => onSubmit(values).catch(showSubmitError))();
+  }
+
+  return {
+    control,
+    getValues,
+    reset,
+    setFocus,
+    submit,
+    isSubmitting,
+    submitError: errors.root?.message,
+  };
+}
