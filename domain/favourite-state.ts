@@ -13,7 +13,16 @@ export interface FavouriteState {
   updatedAt: Date;
   noteUpdatedAt: Date | null;
   movedAt: Date | null;
+  /** When a merge last brought the member's favourite of another area into this one. */
+  mergedAt: Date | null;
 }
+
+interface ResolvedUpdate extends FavouriteUpdate {
+  /** The id that `areaId` leads to, which differs from it if that area was merged. */
+  survivorId: string;
+}
+
+type Notes = Pick<FavouriteState, 'note' | 'mergedNotes'>;
 
 function getLaterDate(first: Date, second: Date | null): Date {
   return second && second > first ? second : first;
@@ -29,7 +38,31 @@ function createFavouriteState(position: number, actedAt: Date): FavouriteState {
     updatedAt: actedAt,
     noteUpdatedAt: null,
     movedAt: null,
+    mergedAt: null,
   };
+}
+
+/** The first note that is not empty becomes `note`, and the other distinct ones `mergedNotes`. */
+function combineNotes(notes: string[]): Notes {
+  const [note = '', ...mergedNotes] = new Set(notes.filter((text) => text !== ''));
+  return { note, mergedNotes };
+}
+
+function applyNotes(
+  state: FavouriteState,
+  update: ResolvedUpdate,
+  actedAt: Date
+): Partial<FavouriteState> {
+  if (update.note === undefined && update.mergedNotes === undefined) return {};
+  const { note = state.note, mergedNotes = state.mergedNotes } = update;
+  const isLatest = isLatestAction(actedAt, state.noteUpdatedAt);
+
+  if (update.areaId !== update.survivorId || !isLatestAction(actedAt, state.mergedAt)) {
+    // Written before a merge, so the stored note may be that of the other area: keep both.
+    const notes = isLatest ? [note, state.note] : [state.note, note];
+    return combineNotes([...notes, ...state.mergedNotes, ...mergedNotes]);
+  }
+  return isLatest ? { note, mergedNotes, noteUpdatedAt: actedAt } : {};
 }
 
 /**
@@ -38,7 +71,7 @@ function createFavouriteState(position: number, actedAt: Date): FavouriteState {
  */
 export function applyFavouriteUpdate(
   stored: FavouriteState | undefined,
-  update: Pick<FavouriteUpdate, 'note' | 'mergedNotes' | 'after'>,
+  update: ResolvedUpdate,
   actedAt: Date,
   endPosition: number
 ): FavouriteState {
@@ -51,13 +84,10 @@ export function applyFavouriteUpdate(
   state.updatedAt = getLaterDate(actedAt, state.updatedAt);
   if (update.after !== undefined) state.movedAt = getLaterDate(actedAt, state.movedAt);
 
-  const changesNotes = update.note !== undefined || update.mergedNotes !== undefined;
-  if (changesNotes && isLatestAction(actedAt, state.noteUpdatedAt)) {
-    state.note = update.note ?? state.note;
-    state.mergedNotes = update.mergedNotes ?? state.mergedNotes;
-    state.noteUpdatedAt = actedAt;
+  if (update.areaId !== update.survivorId) {
+    state.mergedAt = new Date(actedAt.getTime() + (update.ageMs ?? 0));
   }
-  return state;
+  return { ...state, ...applyNotes(state, update, actedAt) };
 }
 
 export function applyFavouriteRemoval(
@@ -73,23 +103,6 @@ export function applyFavouriteRemoval(
   };
 }
 
-function listDistinctNotes(notes: string[]): string[] {
-  return [...new Set(notes)].filter((note) => note !== '');
-}
-
-/** For an update that names a merged id: its author had not seen the survivor's note, so it is kept. */
-export function keepSurvivorNote(
-  stored: FavouriteState | undefined,
-  update: FavouriteUpdate
-): FavouriteUpdate {
-  if (!stored || update.note === undefined) return update;
-  const notes = [...stored.mergedNotes, stored.note, ...(update.mergedNotes ?? [])];
-  return {
-    ...update,
-    mergedNotes: listDistinctNotes(notes).filter((note) => note !== update.note),
-  };
-}
-
 /** Combines one member's favourites of two areas that are being merged. */
 export function mergeFavouriteStates(
   survivor: FavouriteState,
@@ -100,12 +113,9 @@ export function mergeFavouriteStates(
   if (source.removed) return { ...survivor, updatedAt };
   if (survivor.removed) return { ...source, updatedAt };
 
-  const notes = [...survivor.mergedNotes, source.note, ...source.mergedNotes];
-  const note = survivor.note || source.note;
   return {
     ...survivor,
-    note,
-    mergedNotes: listDistinctNotes(notes).filter((mergedNote) => mergedNote !== note),
+    ...combineNotes([survivor.note, source.note, ...survivor.mergedNotes, ...source.mergedNotes]),
     position: Math.min(survivor.position, source.position),
     updatedAt,
   };

@@ -4,5 +4,4 @@ export const ADVISORY_LOCKS = {
   /** Shared by members' writes, and exclusive for a merge, which rewrites many members' rows. */
   memberWrites: 2,
   import: 3,
-  areaIndex: 4,
 } as const;

@@ -4,7 +4,6 @@ import { moveFavourite } from '@ferngate/domain/favourite-order';
 import {
   applyFavouriteRemoval,
   applyFavouriteUpdate,
-  keepSurvivorNote,
   type FavouriteState,
 } from '@ferngate/domain/favourite-state';
 import { MAX_FAVOURITES } from '@ferngate/domain/limits';
@@ -121,7 +120,7 @@ export function saveFavourite(
         .where(isFavouriteOf(actor))
     );
 
-    const update = area.id === request.areaId ? request : keepSurvivorNote(stored, request);
+    const update = { ...request, survivorId: area.id };
     const actedAt = getActionTime(startedAt, update.ageMs);
     const state = applyFavouriteUpdate(stored, update, actedAt, (list.lastPosition ?? -1) + 1);
     if (state.removed) return null;

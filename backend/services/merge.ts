@@ -80,7 +80,8 @@ async function moveRatings(tx: Transaction, { sourceId, survivorId }: MergeReque
 
 async function moveFavourites(
   tx: Transaction,
-  { sourceId, survivorId }: MergeRequest
+  { sourceId, survivorId }: MergeRequest,
+  mergedAt: Date
 ): Promise<void> {
   const pairs = await tx
     .select({ source: favourites, survivor: survivorFavourites })
@@ -95,12 +96,15 @@ async function moveFavourites(
     .where(eq(favourites.areaId, sourceId));
   for (const { source, survivor } of pairs) {
     const key = { userId: source.userId, areaId: survivorId };
-    await saveFavouriteState(tx, key, mergeFavouriteStates(survivor, source));
+    await saveFavouriteState(tx, key, { ...mergeFavouriteStates(survivor, source), mergedAt });
     await tx
       .delete(favourites)
       .where(and(eq(favourites.userId, source.userId), eq(favourites.areaId, sourceId)));
   }
-  await tx.update(favourites).set({ areaId: survivorId }).where(eq(favourites.areaId, sourceId));
+  await tx
+    .update(favourites)
+    .set({ areaId: survivorId, mergedAt })
+    .where(eq(favourites.areaId, sourceId));
 }
 
 /** Merges the source into the survivor in one transaction, or with `preview` only reports the effect. */
@@ -112,7 +116,7 @@ export function mergeAreas(
   if (request.preview) return planMerge(db, request);
   const { sourceId, survivorId } = request;
 
-  return runExclusiveTransaction(db, moderator, async (tx) => {
+  return runExclusiveTransaction(db, moderator, async (tx, startedAt) => {
     // The exclusive lock stops members' writes; these row locks stop an import's.
     await tx
       .select({ id: areas.id })
@@ -124,7 +128,7 @@ export function mergeAreas(
     const movedEntranceIds = result.moved.entrances.map(({ id }) => id);
 
     await moveRatings(tx, request);
-    await moveFavourites(tx, request);
+    await moveFavourites(tx, request, startedAt);
     await tx.update(comments).set({ areaId: survivorId }).where(eq(comments.areaId, sourceId));
     await tx
       .update(entrances)

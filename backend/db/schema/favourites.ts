@@ -22,6 +22,7 @@ export const favourites = pgTable(
     updatedAt: createTimestampColumn().notNull().defaultNow(),
     noteUpdatedAt: createTimestampColumn(),
     movedAt: createTimestampColumn(),
+    mergedAt: createTimestampColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.areaId] }),
