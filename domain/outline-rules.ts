@@ -35,6 +35,11 @@ const OUTLINE_MESSAGES = {
   too_large: `An area can be at most ${AREA_SIZE_M2.max / 1_000_000} km²`,
 };
 
+const ENTRANCE_RANGE_RULE = `must be within ${MAX_ENTRANCE_DISTANCE_M} m of the outline`;
+
+/** For a position that is not a named entrance yet. */
+export const ENTRANCE_RANGE_MESSAGE = `An entrance ${ENTRANCE_RANGE_RULE}`;
+
 function isSamePosition(first: Position, second: Position | undefined): boolean {
   return first[0] === second?.[0] && first[1] === second[1];
 }
@@ -112,7 +117,7 @@ export function findEntranceViolation(
   if (measureDistanceToOutlineM(outline, entrance) <= MAX_ENTRANCE_DISTANCE_M) return null;
   return {
     code: 'entrance_too_far',
-    message: `Entrance “${getEntranceName(entrance)}” must be within ${MAX_ENTRANCE_DISTANCE_M} m of the outline`,
+    message: `Entrance “${getEntranceName(entrance)}” ${ENTRANCE_RANGE_RULE}`,
   };
 }
 

@@ -1,0 +1,148 @@
+import type { Projection } from '@ferngate/domain/projection';
+import type { LatLon } from '@ferngate/domain/schemas/common';
+import type { Bbox } from '@ferngate/domain/schemas/geometry';
+import { selectionAsync } from 'expo-haptics';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { MapSurface, type MapSurfaceHandle } from '@/components/map/map-surface';
+import { ErrorText } from '@/components/ui/error-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useNeighbourPolygons } from '@/hooks/use-neighbour-polygons';
+import { usePosition } from '@/hooks/use-position';
+import { normalisePoint } from '@/lib/outline-draft';
+import type { MapMarker, MapPolygon } from '@/types/map-view';
+import { CoordinatesSheet } from './coordinates-sheet';
+
+// With large text the panel scrolls, so that part of the map stays in view.
+const MAX_PANEL_FRACTION = 0.4;
+
+export interface MapFormProps {
+  /** For a parent that also moves the map. */
+  mapRef?: RefObject<MapSurfaceHandle | null>;
+  banner: ReactNode;
+  header: ReactNode;
+  /** The area being edited, which is left out of the neighbouring outlines. */
+  areaId: string;
+  initialBbox: Bbox;
+  polygons?: MapPolygon[];
+  markers?: MapMarker[];
+  renderOverlay: (projection: Projection) => ReactNode;
+  /** Map buttons above the location button. */
+  controls?: ReactNode;
+  locateLabel: string;
+  /** Called for a tap on the map, the device's position and typed coordinates. */
+  onPick: (position: LatLon) => void;
+  summary: string;
+  hint: string;
+  /** Replaces `hint`. */
+  error: string | undefined;
+  /** More of the panel, above `action`. */
+  children?: ReactNode;
+  action: ReactNode;
+}
+
+/** A screen on which the member picks positions: a map, and under it a panel with the main action. */
+export function MapForm({
+  mapRef: parentMapRef,
+  banner,
+  header,
+  areaId,
+  polygons = [],
+  controls,
+  locateLabel,
+  onPick,
+  summary,
+  hint,
+  error,
+  children,
+  action,
+  ...surfaceProps
+}: MapFormProps): ReactNode {
+  const ownMapRef = useRef<MapSurfaceHandle>(null);
+  const mapRef = parentMapRef ?? ownMapRef;
+  const [viewportBbox, setViewportBbox] = useState<Bbox | null>(null);
+  const [isEnteringCoordinates, setIsEnteringCoordinates] = useState(false);
+  const neighbours = useNeighbourPolygons(viewportBbox, areaId);
+  const { isLocating, locate } = usePosition();
+  const { height } = useWindowDimensions();
+  useAnnouncement(summary);
+
+  // A position can take 10 s, and an `onPick` from before then would undo the changes made since.
+  const latestOnPick = useRef<typeof onPick | null>(null);
+  useEffect(() => {
+    latestOnPick.current = onPick;
+    return () => {
+      latestOnPick.current = null;
+    };
+  }, [onPick]);
+
+  function pickAndShowPosition(position: LatLon | null): void {
+    if (!position) return;
+    mapRef.current?.showPosition(position);
+    latestOnPick.current?.(normalisePoint(position));
+  }
+
+  function handleMapPress(position: LatLon): void {
+    void selectionAsync();
+    onPick(normalisePoint(position));
+  }
+
+  const footer = (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerClassName="gap-2"
+        style={{ maxHeight: height * MAX_PANEL_FRACTION }}>
+        <View className="flex-row items-center gap-1">
+          <View className="flex-1">
+            <Text variant="strong">{summary}</Text>
+            {error ? <ErrorText message={error} /> : <Text variant="muted">{hint}</Text>}
+          </View>
+          <IconButton
+            variant="plain"
+            icon="keyboard-outline"
+            colour="muted-foreground"
+            label="Enter coordinates"
+            onPress={() => setIsEnteringCoordinates(true)}
+          />
+        </View>
+        {children}
+      </ScrollView>
+      {action}
+    </>
+  );
+
+  return (
+    <Screen fullBleed banner={banner} footer={footer}>
+      <View className="border-b border-border">{header}</View>
+      <MapSurface
+        {...surfaceProps}
+        ref={mapRef}
+        label="Map"
+        polygons={[...neighbours, ...polygons]}
+        onPress={handleMapPress}
+        onProjectionChange={({ bbox }) => setViewportBbox(bbox)}
+        controls={
+          <>
+            {controls}
+            <IconButton
+              icon="crosshairs-gps"
+              label={locateLabel}
+              disabled={isLocating}
+              onPress={async () => pickAndShowPosition(await locate())}
+            />
+          </>
+        }
+      />
+      <CoordinatesSheet
+        visible={isEnteringCoordinates}
+        onPick={pickAndShowPosition}
+        onClose={() => setIsEnteringCoordinates(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,137 @@
+import { movePoint, toLatLon } from '@ferngate/domain/geometry';
+import { encloseCircle } from '@ferngate/domain/projection';
+import type { LatLon } from '@ferngate/domain/schemas/common';
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { MapSurfaceHandle } from '@/components/map/map-surface';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { useUndo } from '@/hooks/use-undo';
+import {
+  checkOutlineDraft,
+  findInsertionIndex,
+  insertVertex,
+  moveVertex,
+  removeVertex,
+  splitEdge,
+} from '@/lib/outline-draft';
+import type { AreaDraft, OutlineDraft } from '@/types/area-draft';
+import { MapForm, type MapFormProps } from './map-form';
+import { OutlineOverlay } from './outline-overlay';
+import { describeOutline } from './outline-text';
+import { RadiusField } from './radius-field';
+import { NUDGE_DISTANCE_M, VertexToolbar } from './vertex-toolbar';
+
+const MODES = [
+  { mode: 'polygon', label: 'Tap corners', icon: 'vector-polygon' },
+  { mode: 'circle', label: 'Point and radius', icon: 'circle-outline' },
+] as const;
+
+interface OutlineStepProps extends Pick<MapFormProps, 'banner' | 'header' | 'initialBbox'> {
+  draft: AreaDraft;
+  onChange: (outline: OutlineDraft) => void;
+  onNext: () => void;
+}
+
+export function OutlineStep({
+  draft,
+  header,
+  onChange,
+  onNext,
+  ...formProps
+}: OutlineStepProps): ReactNode {
+  const { outline } = draft;
+  const mapRef = useRef<MapSurfaceHandle>(null);
+  const { canUndo, commitChange, undoChange } = useUndo(outline, onChange);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const [slidingRadiusM, setSlidingRadiusM] = useState<number | null>(null);
+  const shownOutline = slidingRadiusM === null ? outline : { ...outline, radiusM: slidingRadiusM };
+  const selectedVertex = selectedIndex === null ? undefined : outline.vertices[selectedIndex];
+  const { isValid, error } = checkOutlineDraft(shownOutline);
+
+  function commitOutline(changed: OutlineDraft, nextSelectedIndex: number | null = null): void {
+    setSelectedIndex(nextSelectedIndex);
+    commitChange(changed);
+  }
+
+  function handleUndo(): void {
+    setSelectedIndex(null);
+    undoChange();
+  }
+
+  function placePoint(point: LatLon): OutlineDraft {
+    if (outline.mode === 'circle') return { ...outline, centre: point };
+    if (selectedIndex !== null) return moveVertex(outline, selectedIndex, point);
+    // A new outline is drawn in order. A saved one is refined, so the nearest edge takes the vertex.
+    const index = draft.base ? findInsertionIndex(outline, point) : outline.vertices.length;
+    return insertVertex(outline, index, point);
+  }
+
+  function commitRadius(radiusM: number): void {
+    setSlidingRadiusM(null);
+    commitOutline({ ...outline, radiusM });
+    if (outline.centre) mapRef.current?.showBbox(encloseCircle(outline.centre, 1.5 * radiusM));
+  }
+
+  return (
+    <MapForm
+      {...formProps}
+      {...describeOutline(shownOutline, selectedIndex)}
+      mapRef={mapRef}
+      areaId={draft.areaId}
+      error={error}
+      header={
+        <>
+          {header}
+          <View
+            role="radiogroup"
+            aria-label="How to draw"
+            className="flex-row flex-wrap gap-x-2 px-4 pb-2">
+            {MODES.map(({ mode, ...chipProps }) => (
+              <Chip
+                key={mode}
+                {...chipProps}
+                role="radio"
+                selected={mode === outline.mode}
+                onPress={() => commitOutline({ ...outline, mode })}
+              />
+            ))}
+          </View>
+        </>
+      }
+      renderOverlay={(projection) => (
+        <OutlineOverlay
+          projection={projection}
+          outline={shownOutline}
+          selectedIndex={selectedIndex}
+          onSelect={setSelectedIndex}
+          onChange={commitOutline}
+        />
+      )}
+      controls={<IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={handleUndo} />}
+      locateLabel={
+        outline.mode === 'circle' ? 'Put the centre where I stand' : 'Add a corner where I stand'
+      }
+      onPick={(point) => commitOutline(placePoint(point))}
+      action={<Button label="Next: entrances" disabled={!isValid} onPress={onNext} />}>
+      {outline.mode === 'circle' && (
+        <RadiusField
+          radiusM={outline.radiusM}
+          onSlide={setSlidingRadiusM}
+          onChange={commitRadius}
+        />
+      )}
+      {selectedIndex !== null && selectedVertex && (
+        <VertexToolbar
+          onNudge={(bearing) => {
+            const point = movePoint(toLatLon(selectedVertex), NUDGE_DISTANCE_M, bearing);
+            commitOutline(moveVertex(outline, selectedIndex, point), selectedIndex);
+          }}
+          onSplitEdge={() => commitOutline(splitEdge(outline, selectedIndex), selectedIndex + 1)}
+          onRemove={() => commitOutline(removeVertex(outline, selectedIndex))}
+        />
+      )}
+    </MapForm>
+  );
+}

@@ -1,0 +1,16 @@
+import type { Bbox } from '@ferngate/domain/schemas/geometry';
+import { areaFilterSchema } from '@ferngate/domain/schemas/search';
+import { usePalette } from '@/hooks/use-palette';
+import { useViewport } from '@/hooks/use-viewport';
+import type { MapPolygon } from '@/types/map-view';
+
+const EMPTY_FILTER = areaFilterSchema.parse({});
+
+/** The other areas in `bbox`, in grey: landmarks to draw by, and a sight of what exists already. */
+export function useNeighbourPolygons(bbox: Bbox | null, excludedAreaId: string): MapPolygon[] {
+  const palette = usePalette();
+  const { viewport } = useViewport(bbox && { ...EMPTY_FILTER, bbox });
+  return (viewport?.areas ?? [])
+    .filter(({ id }) => id !== excludedAreaId)
+    .map(({ id, geometry }) => ({ id, outline: geometry, colour: palette['muted-foreground'] }));
+}
