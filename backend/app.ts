@@ -22,7 +22,7 @@ import { sendJson } from './api/send';
 import { statusRoutes } from './api/status';
 import { toApiError } from './core/errors';
 import { version } from './package.json';
-import { siteRoutes } from './site/routes';
+import { isPageRequest, sendErrorPage, siteRoutes } from './site/routes';
 
 const API_ROUTERS = [
   statusRoutes,
@@ -43,7 +43,9 @@ const API_ROUTERS = [
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
-function sendError(error: Error, c: AppContext): Response {
+function sendError(error: Error, c: AppContext): Response | Promise<Response> {
+  if (isPageRequest(c)) return sendErrorPage(error, c);
+
   const { status, body, retryAfterSeconds } = toApiError(error);
   if (status === 500) c.var.logger.error({ error }, 'Unhandled error');
   if (retryAfterSeconds !== undefined) c.header('Retry-After', String(retryAfterSeconds));

@@ -1,5 +1,5 @@
 import { cp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { dependencies } from './package.json';
 
@@ -17,6 +17,10 @@ await build({
   // The domain workspace is TypeScript source, so it is bundled; Node loads the rest.
   external: Object.keys(dependencies).filter((name) => name !== '@ferngate/domain'),
 });
-await cp(join(import.meta.dirname, 'db/migrations'), join(outputDirectory, 'migrations'), {
-  recursive: true,
-});
+
+// The code finds these directories beside itself, in the source and in the bundle alike.
+for (const directory of ['db/migrations', 'site/images']) {
+  await cp(join(import.meta.dirname, directory), join(outputDirectory, basename(directory)), {
+    recursive: true,
+  });
+}

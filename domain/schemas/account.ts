@@ -77,7 +77,9 @@ export type PasswordUpdate = z.infer<typeof passwordUpdateSchema>;
 export const accountUpdateSchema = z.object({ displayName: displayNameSchema });
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
 
-export const accountDeleteQuerySchema = z.object({ deleteComments: z.stringbool().default(false) });
+export const accountDeleteQuerySchema = z.object({
+  deleteComments: z.stringbool().prefault('false'),
+});
 
 export const blockedMemberSchema = z.object({ userId: idSchema, displayName: z.string() });
 export type BlockedMember = z.infer<typeof blockedMemberSchema>;

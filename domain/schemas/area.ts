@@ -53,28 +53,30 @@ export const areaCardSchema = areaRowSchema.extend({
 });
 export type AreaCard = z.infer<typeof areaCardSchema>;
 
-export const areaSchema = areaSummarySchema.extend({
-  description: z.string(),
-  geometry: outlineSchema,
-  circle: circleSchema.nullable(),
-  /** Always inside the outline, which the centroid of a concave one may not be. */
-  interiorPoint: latLonSchema,
-  bbox: bboxSchema,
-  sizeM2: z.number(),
-  authorId: idSchema.nullable(),
-  mergedIntoId: idSchema.nullable(),
-  entrances: z.array(entranceSchema),
-  /** Five counts, from one star up. */
-  ratingHistogram: z.array(z.int()).length(5),
-  facts: z.array(visitFactSchema),
-  /** Names in other languages, which search matches like `name`. */
-  alternateNames: z.array(z.string()),
-  credit: z.string().nullable(),
-  /** Absent for a visitor. */
-  myRating: starsSchema.nullable().optional(),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+export const areaSchema = areaSummarySchema
+  .extend({
+    description: z.string(),
+    geometry: outlineSchema,
+    circle: circleSchema.nullable(),
+    /** Always inside the outline, which the centroid of a concave one may not be. */
+    interiorPoint: latLonSchema,
+    bbox: bboxSchema,
+    sizeM2: z.number(),
+    authorId: idSchema.nullable(),
+    mergedIntoId: idSchema.nullable(),
+    entrances: z.array(entranceSchema),
+    /** Five counts, from one star up. */
+    ratingHistogram: z.array(z.int()).length(5),
+    facts: z.array(visitFactSchema),
+    /** Names in other languages, which search matches like `name`. */
+    alternateNames: z.array(z.string()),
+    credit: z.string().nullable(),
+    /** Absent for a visitor. */
+    myRating: starsSchema.nullable().optional(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+  .meta({ id: 'Area' });
 export type Area = z.infer<typeof areaSchema>;
 
 export const areaDetailsSchema = z.object({

@@ -65,7 +65,7 @@ export const ageMsSchema = createRangeSchema('ageMs', 0, MAX_AGE_MS);
 export const ageQuerySchema = z.object({ ageMs: createNumberParameter(ageMsSchema).optional() });
 
 export const pageQuerySchema = z.object({
-  page: createNumberParameter(createIntegerSchema('page', 1, MAX_LIST_PAGE)).default(1),
+  page: createNumberParameter(createIntegerSchema('page', 1, MAX_LIST_PAGE)).prefault('1'),
 });
 
 export interface Page<Item> {

@@ -21,18 +21,19 @@ const MAX_UNWRAPPED_LONGITUDE = 36_000;
 
 function createListParameter<Item extends string>(
   itemSchema: z.ZodType<Item, string>
-): z.ZodDefault<z.ZodType<Item[], string>> {
+): z.ZodPrefault<z.ZodType<Item[], string>> {
   return z
     .string()
     .transform((text) => (text === '' ? [] : text.split(',')))
     .pipe(z.array(itemSchema))
-    .default([]);
+    .prefault('')
+    .describe('A comma-separated list');
 }
 
 const flagParameter = z
   .enum(['true', 'false'])
   .transform((text) => text === 'true')
-  .default(false);
+  .prefault('false');
 const numberListParameter = z.string().transform((text) => text.split(',').map(parseDecimal));
 
 const centreParameter = numberListParameter
@@ -42,18 +43,21 @@ const centreParameter = numberListParameter
       CENTRE_MESSAGE
     )
   )
-  .transform(([lat, lon]) => ({ lat, lon }));
+  .transform(([lat, lon]) => ({ lat, lon }))
+  .describe('LAT,LON');
 
 const bboxLongitude = z
   .number(BBOX_MESSAGE)
   .min(-MAX_UNWRAPPED_LONGITUDE)
   .max(MAX_UNWRAPPED_LONGITUDE);
 const bboxLatitude = z.number(BBOX_MESSAGE).min(-90).max(90);
-const bboxParameter = numberListParameter.pipe(
-  z
-    .tuple([bboxLongitude, bboxLatitude, bboxLongitude, bboxLatitude], BBOX_MESSAGE)
-    .refine(([, south, , north]) => south <= north, BBOX_MESSAGE)
-);
+const bboxParameter = numberListParameter
+  .pipe(
+    z
+      .tuple([bboxLongitude, bboxLatitude, bboxLongitude, bboxLatitude], BBOX_MESSAGE)
+      .refine(([, south, , north]) => south <= north, BBOX_MESSAGE)
+  )
+  .describe('WEST,SOUTH,EAST,NORTH');
 
 const queryTextSchema = createTextSchema('Search query', TEXT_LIMITS.query);
 
@@ -61,7 +65,7 @@ const queryTextSchema = createTextSchema('Search query', TEXT_LIMITS.query);
 export const areaFilterSchema = z.object({
   query: queryTextSchema.default(''),
   types: createListParameter(areaTypeSchema),
-  minRating: createNumberParameter(createRangeSchema('minRating', 0, 5)).default(0),
+  minRating: createNumberParameter(createRangeSchema('minRating', 0, 5)).prefault('0'),
   parkingOnly: flagParameter,
   transitOnly: flagParameter,
   facts: createListParameter(visitFactSchema),
@@ -73,13 +77,13 @@ export const tripPackQuerySchema = areaFilterSchema.extend({
   centre: centreParameter,
   radiusKm: createNumberParameter(
     createRangeSchema('radiusKm', SEARCH_RADIUS_KM.min, SEARCH_RADIUS_KM.max)
-  ).default(SEARCH_RADIUS_KM.default),
+  ).prefault(String(SEARCH_RADIUS_KM.default)),
 });
 export type TripPackQuery = z.infer<typeof tripPackQuerySchema>;
 
 export const searchQuerySchema = tripPackQuerySchema.extend({
   sort: z.enum(SORT_ORDERS).default('distance'),
-  page: createNumberParameter(createIntegerSchema('page', 1, MAX_SEARCH_PAGE)).default(1),
+  page: createNumberParameter(createIntegerSchema('page', 1, MAX_SEARCH_PAGE)).prefault('1'),
 });
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 

@@ -9,7 +9,9 @@ export const MAX_QUEUED_QUERIES = 200;
 
 export const limitBodySize: MiddlewareHandler = bodyLimit({
   maxSize: MAX_BODY_BYTES,
-  onError: () => {
+  onError: (c) => {
+    // The rest of the body is never read, so the connection cannot carry another request.
+    c.header('Connection', 'close');
     const message = `A request can be at most ${MAX_BODY_BYTES / 1000} kB`;
     throw new ApiError(413, { code: 'too_large', message });
   },
