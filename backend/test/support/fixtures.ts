@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createPolygon, movePoint } from '@ferngate/domain/geometry';
+import { createPolygon, movePoint, toPosition } from '@ferngate/domain/geometry';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import type { Outline } from '@ferngate/domain/schemas/geometry';
 import { buildSearchColumns } from '@ferngate/domain/text';
@@ -19,7 +19,7 @@ export const DEFAULT_CENTRE = { lat: 47.14, lon: 9.52 };
 
 export function createSquare(centre: LatLon = DEFAULT_CENTRE, sideM = 200) {
   return createPolygon(
-    [315, 225, 135, 45].map((bearing) => movePoint(centre, sideM / Math.SQRT2, bearing))
+    [315, 225, 135, 45].map((bearing) => toPosition(movePoint(centre, sideM / Math.SQRT2, bearing)))
   );
 }
 
@@ -72,17 +72,15 @@ export async function insertArea(db: Database, fixture: AreaFixture = {}) {
       .insert(areas)
       .values({ ...row, ...buildSearchColumns(row), geometry: toGeometrySql(geometry) });
     for (const entrance of entranceFixtures) {
-      await tx
-        .insert(entrances)
-        .values({
-          ...centre,
-          label: 'Main gate',
-          kind: 'gate',
-          authorId: row.authorId,
-          source: row.source,
-          ...entrance,
-          areaId: row.id,
-        });
+      await tx.insert(entrances).values({
+        ...centre,
+        label: 'Main gate',
+        kind: 'gate',
+        authorId: row.authorId,
+        source: row.source,
+        ...entrance,
+        areaId: row.id,
+      });
     }
     await refreshAreaIndex(tx, [row.id]);
   });
