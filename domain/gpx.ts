@@ -35,7 +35,9 @@ function toPointAttributes({ lat, lon }: LatLon): Record<string, string> {
 }
 
 /** Builds a waypoint for each entrance, or one approximate waypoint for an area with none. */
-export function buildGpxWaypoints(area: Omit<GpxArea, 'geometry'>): string {
+export function buildGpxWaypoints(
+  area: Omit<GpxArea, 'geometry' | 'type' | 'description'>
+): string {
   const entrancePoints = area.entrances.map((entrance) => ({
     ...entrance,
     label: getEntranceName(entrance),

@@ -16,7 +16,8 @@ const SECOND_HALF = '(select $5::text)';
 // limit. So a two-letter prefix reads a few cities, and not ten thousand villages.
 //
 // One typo leaves either half of a key intact, so typo_matches tests only the keys of a near
-// length that start with the first half or end with the second.
+// length that start with the first half or end with the second. OFFSET 0 keeps each subquery an
+// index scan per length, where the planner would flatten it into a join over the whole table.
 const SEARCH_SQL = `
   with exact_matches as (
     select place_id, population, case kind when 'name' then 1 else 2 end as rank
@@ -44,11 +45,13 @@ const SEARCH_SQL = `
         select * from place_keys
         where kind <> 'word' and length(key) = key_length
           and key between first_half and first_half || '~'
+        offset 0
       ) starting
       union all
       select * from place_keys
       where kind <> 'word' and length(key) = key_length
         and reverse(key) between reverse(${SECOND_HALF}) and reverse(${SECOND_HALF}) || '~'
+      offset 0
     ) candidates
     where cardinality(${TYPO_VARIANTS}) > 0 and not exists (select from exact_matches)
       and key like any(${TYPO_VARIANTS}) and locality like all(${LOCALITY_PATTERNS})

@@ -1,0 +1,123 @@
+import { CommandError } from '../command-error';
+import { checkInputFile, readBytes } from '../input-file';
+import { READ_PROGRESS, type ImportOptions } from '../run-import';
+import { chooseField, chooseLayer, choosePointColumns } from './choices';
+import { readFeatures, type Feature } from './features';
+import { getInputFormat, toOpenOptionArgs, type InputFormat } from './formats';
+import { listLayers, type Layer } from './layers';
+
+const GPX_LAYER_NAMES = { areas: ['tracks', 'routes'], entrances: ['waypoints'] };
+
+export interface VectorFileOptions extends ImportOptions {
+  layer?: string;
+  where?: string;
+  crs?: string;
+}
+
+export interface VectorFile {
+  format: InputFormat;
+  layer: Layer;
+  /** Starts ogr2ogr when first iterated. */
+  features: AsyncIterable<Feature>;
+}
+
+function buildSourceArgs(format: InputFormat, layer: Layer, options: VectorFileOptions): string[] {
+  const columns =
+    format.name === 'CSV' && layer.geometryType === 'None' ? choosePointColumns(layer) : null;
+  const columnOptions = columns
+    ? [`X_POSSIBLE_NAMES=${columns.x}`, `Y_POSSIBLE_NAMES=${columns.y}`]
+    : [];
+  const crs = options.crs ?? (columns?.isWgs84 ? 'EPSG:4326' : undefined);
+  if (!crs && !layer.hasCrs) {
+    throw new CommandError(
+      'The file declares no coordinate system. Name it with --crs: EPSG:4326 for longitude and ' +
+        'latitude, or the code of its grid, such as EPSG:27700.'
+    );
+  }
+  return [
+    ...toOpenOptionArgs([...format.openOptions, ...columnOptions]),
+    ...(crs ? ['-s_srs', crs] : []),
+    ...['-t_srs', 'EPSG:4326'],
+    ...(options.where ? ['-where', options.where] : []),
+    layer.dataset,
+    layer.name,
+  ];
+}
+
+/** Drops empty rows, and throws on the damage that GDAL's CSV driver accepts. */
+async function* checkCsvRows(
+  rows: AsyncIterable<Feature>,
+  layer: Layer,
+  filePath: string
+): AsyncGenerator<Feature> {
+  const wktField = chooseField(layer, undefined, /^(wkt|geometry|geom|the_geom)$/i);
+  let lastRow: Feature | undefined;
+  let rowNumber = 1;
+  for await (const row of rows) {
+    rowNumber += 1;
+    const wkt = wktField && row.properties[wktField]?.trim();
+    if (wkt && !row.geometry) {
+      throw new CommandError(
+        `Row ${rowNumber} of ${filePath} has truncated or invalid WKT: ${wkt.slice(0, 40)}`
+      );
+    }
+    lastRow = Object.values(row.properties).some((value) => value?.trim()) ? row : undefined;
+    if (lastRow) yield lastRow;
+  }
+
+  const lastByte = await readBytes(filePath, (await checkInputFile(filePath)) - 1, 1);
+  const lastField = layer.fields.at(-1) ?? '';
+  if (lastRow && !(lastField in lastRow.properties) && !/[\r\n]/.test(lastByte.toString())) {
+    throw new CommandError(
+      `${filePath} is truncated: row ${rowNumber} ends before the column "${lastField}".`
+    );
+  }
+}
+
+async function* trackProgress(
+  features: AsyncIterable<Feature>,
+  layer: Layer,
+  options: VectorFileOptions
+): AsyncGenerator<Feature> {
+  let featureCount = 0;
+  for await (const feature of features) {
+    featureCount += 1;
+    options.onProgress?.('Reading features', (READ_PROGRESS * featureCount) / layer.featureCount);
+    yield feature;
+  }
+  if (featureCount === 0) {
+    throw new CommandError(
+      options.where
+        ? `No feature matches --where ${options.where}`
+        : 'The file has no features to import.'
+    );
+  }
+}
+
+/** Inspects a file, and throws with the choices if its layer or coordinate system is ambiguous. */
+export async function openVectorFile(
+  options: VectorFileOptions,
+  content: 'areas' | 'entrances'
+): Promise<VectorFile> {
+  const { filePath } = options;
+  options.onProgress?.('Inspecting the file', 0);
+  await checkInputFile(filePath);
+  const format = getInputFormat(filePath);
+  const layers = await listLayers(filePath, format);
+  const layer = chooseLayer(
+    format.name === 'GPX'
+      ? layers.filter(({ name }) => GPX_LAYER_NAMES[content].includes(name))
+      : layers,
+    options.layer
+  );
+
+  const features = readFeatures({
+    args: buildSourceArgs(format, layer, options),
+    drivers: format.drivers,
+    filePath,
+    failureMessage: `Cannot read the features of ${filePath}.`,
+  });
+  const checkedFeatures =
+    format.name === 'CSV' ? checkCsvRows(features, layer, filePath) : features;
+  return { format, layer, features: trackProgress(checkedFeatures, layer, options) };
+}
