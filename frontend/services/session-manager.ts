@@ -52,10 +52,20 @@ export function createSessionManager(dependencies: SessionDependencies): Session
     void queryClient.resetQueries();
   }
 
+  /** For a token whose stored user is missing or damaged. */
+  async function recoverUser(token: string): Promise<User | undefined> {
+    api.setToken(token);
+    const user = await api.getAccount().catch(ignoreCacheError);
+    api.setToken(null);
+    if (user) await storage.write([USER_KEY, user]).catch(onStorageError);
+    return user;
+  }
+
   async function restoreSession(): Promise<void> {
-    const user = await storage.read(USER_KEY, userSchema);
-    // iOS keeps the token after an uninstall, and Android cannot decrypt it after a restore.
-    const token = user && (await tokenStore.getToken().catch(() => null));
+    // Android cannot decrypt a token that was restored from a backup.
+    const token = await tokenStore.getToken().catch(() => null);
+    let user = await storage.read(USER_KEY, userSchema);
+    if (token && !user) user = await recoverUser(token);
     await outbox.open(user?.id ?? null).catch(onStorageError);
     if (user && token) activateSession({ token, user });
     else sessionStore.setState({ user: null, expiredUser: user ?? null });

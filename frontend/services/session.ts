@@ -22,6 +22,11 @@ export function updateSessionUser(user: User): void {
   getDataLayer().session.updateUser(user);
 }
 
+/** Fetches the member's name, role and suspension. Never rejects. */
+export function refreshSessionUser(): Promise<void> {
+  return getDataLayer().session.refreshUser();
+}
+
 /** Clears everything private from the phone, without asking. */
 export function endSession(): Promise<void> {
   return getDataLayer().session.end();

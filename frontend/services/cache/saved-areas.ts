@@ -43,7 +43,10 @@ export function getSavedAreasOptions(context: CacheContext): UseQueryOptions<Are
         ...(await context.storage.readAll(VIEWED_AREA_PREFIX, areaSchema)),
         ...(await readTripAreas(context.storage)),
       ]);
-      return areas.filter((area) => area.status === 'active');
+      const hiddenIds = (await readFavourites(context)).flatMap(({ areaId, area }) =>
+        area ? [] : areaId
+      );
+      return areas.filter((area) => area.status === 'active' && !hiddenIds.includes(area.id));
     },
     staleTime: 0,
     refetchOnWindowFocus: false,
