@@ -8,13 +8,15 @@ import { searchRadius } from './search/radius-search';
 
 /** Returns a page of cards as JSON text, which the API sends without parsing it. */
 export async function searchAreasAsJson(db: Executor, query: SearchQuery): Promise<string> {
-  const { items, hasMore } = await searchRadius(db, query, {
+  const offset = getPageOffset(query.page);
+  const { items, matchCount } = await searchRadius(db, query, {
     sort: query.sort,
-    offset: getPageOffset(query.page),
+    offset,
     size: PAGE_SIZE,
     format: 'card',
   });
-  const nextPage = hasMore && query.page < MAX_SEARCH_PAGE ? query.page + 1 : null;
+  const nextPage =
+    matchCount > offset + PAGE_SIZE && query.page < MAX_SEARCH_PAGE ? query.page + 1 : null;
   return `{"items":[${items}],"nextPage":${nextPage}}`;
 }
 

@@ -1,8 +1,8 @@
-import { getCellRangeBbox } from '@ferngate/domain/grid';
+import { getCellRangeBbox, type CellRange } from '@ferngate/domain/grid';
 import { MAX_VIEWPORT_FEATURES } from '@ferngate/domain/limits';
 import type { Bbox } from '@ferngate/domain/schemas/geometry';
 import type { ViewportQuery } from '@ferngate/domain/schemas/search';
-import { findClusterGrid, wrapBbox } from '@ferngate/domain/viewport';
+import { findClusterGrid, wrapBbox, type ClusterGrid } from '@ferngate/domain/viewport';
 import type { Executor } from '../db/client';
 import { listCellFlags } from './search/cell-counts';
 import {
@@ -12,7 +12,7 @@ import {
   listFilterPasses,
   type FilterPass,
 } from './search/filter';
-import { runStatement } from './search/statement';
+import { runStatement, splitList, type RequestColumns } from './search/statement';
 import {
   createLiveClusterStatement,
   createProbeStatement,
@@ -25,27 +25,33 @@ import {
 const TOLERANCE_PER_VIEWPORT_HEIGHT = 1 / 1000;
 
 function chooseIndex(pass: FilterPass): IndexName {
-  return pass.textMode === 'none' ? 'bounds' : 'tokens';
+  return pass.tokenQuery === null ? 'bounds' : 'tokens';
 }
 
-async function probeViewport(db: Executor, pass: FilterPass, boxes: Bbox[]): Promise<string[]> {
-  const ids = await runStatement<string[]>(
-    db,
-    createProbeStatement(pass.textMode, chooseIndex(pass)),
-    {
-      ...buildFilterColumns(pass),
-      ...buildTokenColumns(pass, boxes),
-      boxes: ['box[]', `{${boxes.map(formatBox).join(';')}}`],
-    }
-  );
-  return ids ?? [];
+function buildCandidateColumns(pass: FilterPass, boxes: Bbox[]): RequestColumns {
+  const [box, wrappedBox = null] = boxes.map(formatBox);
+  return {
+    box: ['box', box],
+    wrapped_box: ['box', wrappedBox],
+    ...buildFilterColumns(pass),
+    ...(chooseIndex(pass) === 'tokens' && buildTokenColumns(pass, boxes)),
+  };
 }
 
-function selectOutlines(
-  db: Executor,
-  ids: string[],
-  [, south, , north]: Bbox
-): Promise<string | null> {
+function listColumns({ minX, maxX }: CellRange): number[] {
+  return Array.from({ length: maxX - minX + 1 }, (_, index) => minX + index);
+}
+
+function buildGridColumns({ zoom, ranges }: ClusterGrid): RequestColumns {
+  return {
+    zoom: ['int', zoom],
+    columns: ['int[]', ranges.flatMap(listColumns)],
+    min_y: ['int', Math.min(...ranges.map((range) => range.minY))],
+    max_y: ['int', Math.max(...ranges.map((range) => range.maxY))],
+  };
+}
+
+function selectOutlines(db: Executor, ids: string[], [, south, , north]: Bbox): Promise<string> {
   const tolerance = (north - south) * TOLERANCE_PER_VIEWPORT_HEIGHT;
   return runStatement(db, OUTLINE_STATEMENT, {
     ids: ['uuid[]', ids],
@@ -54,42 +60,55 @@ function selectOutlines(
   });
 }
 
-function selectClusters(db: Executor, pass: FilterPass, boxes: Bbox[]): Promise<string | null> {
-  const { zoom, ranges } = findClusterGrid(boxes);
-  const cellRanges = JSON.stringify(
-    ranges.map((range) => ({ ...range, box: formatBox(getCellRangeBbox(range, zoom)) }))
-  );
-
-  const cellFlags = listCellFlags(pass.filter, zoom);
-  if (cellFlags) {
-    return runStatement(db, STORED_CLUSTER_STATEMENT, {
-      zoom: ['int', zoom],
-      cell_ranges: ['json', cellRanges],
-      cell_flags: ['int[]', cellFlags],
-    });
-  }
-  return runStatement(db, createLiveClusterStatement(pass.textMode, chooseIndex(pass)), {
-    ...buildFilterColumns(pass),
-    ...buildTokenColumns(
-      pass,
-      ranges.map((range) => getCellRangeBbox(range, zoom))
-    ),
-    zoom: ['int', zoom],
-    cell_ranges: ['json', cellRanges],
+function selectStoredClusters(
+  db: Executor,
+  grid: ClusterGrid,
+  cellFlags: number[],
+  minInnerCount: number
+): Promise<string> {
+  return runStatement(db, STORED_CLUSTER_STATEMENT, {
+    ...buildGridColumns(grid),
+    cell_flags: ['int[]', cellFlags],
+    inner_columns: ['int[]', grid.ranges.flatMap((range) => listColumns(range).slice(1, -1))],
+    min_inner_count: ['int', minInnerCount],
   });
+}
+
+function selectLiveClusters(db: Executor, grid: ClusterGrid, pass: FilterPass): Promise<string> {
+  const boxes = grid.ranges.map((range) => getCellRangeBbox(range, grid.zoom));
+  return runStatement(db, createLiveClusterStatement(pass.textMode, chooseIndex(pass)), {
+    ...buildGridColumns(grid),
+    ...buildCandidateColumns(pass, boxes),
+  });
+}
+
+function formatViewport({ areas = '', clusters = '' }): string {
+  return `{"areas":[${areas}],"clusters":[${clusters}]}`;
 }
 
 /** Returns the viewport's outlines, or its clusters if there are too many, as JSON text. */
 export async function searchViewportAsJson(db: Executor, query: ViewportQuery): Promise<string> {
   const boxes = wrapBbox(query.bbox);
-  for (const pass of listFilterPasses(query)) {
-    const ids = await probeViewport(db, pass, boxes);
-    if (ids.length > MAX_VIEWPORT_FEATURES) {
-      return `{"areas":[],"clusters":[${(await selectClusters(db, pass, boxes)) ?? ''}]}`;
-    }
-    if (ids.length > 0) {
-      return `{"areas":[${(await selectOutlines(db, ids, query.bbox)) ?? ''}],"clusters":[]}`;
-    }
+  const grid = findClusterGrid(boxes);
+  const cellFlags = listCellFlags(query, grid.zoom);
+
+  // Stored counts usually show by themselves that there are too many outlines, which saves the probe.
+  if (cellFlags) {
+    const clusters = await selectStoredClusters(db, grid, cellFlags, MAX_VIEWPORT_FEATURES + 1);
+    if (clusters !== '') return formatViewport({ clusters });
   }
-  return '{"areas":[],"clusters":[]}';
+
+  for (const pass of listFilterPasses(query)) {
+    const probe = createProbeStatement(pass.textMode, chooseIndex(pass));
+    const ids = splitList(await runStatement(db, probe, buildCandidateColumns(pass, boxes)));
+    if (ids.length === 0) continue;
+    if (ids.length <= MAX_VIEWPORT_FEATURES) {
+      return formatViewport({ areas: await selectOutlines(db, ids, query.bbox) });
+    }
+    const clusters = cellFlags
+      ? await selectStoredClusters(db, grid, cellFlags, 0)
+      : await selectLiveClusters(db, grid, pass);
+    return formatViewport({ clusters });
+  }
+  return formatViewport({});
 }

@@ -20,6 +20,8 @@ export interface FilterPass {
   filter: AreaFilter;
   terms: SearchTerm[];
   textMode: TextMode;
+  /** Null if every area passes. */
+  tokenQuery: string | null;
 }
 
 const ATTRIBUTE_CONDITION = sql`
@@ -49,8 +51,11 @@ export const FILTER_CONDITIONS: Record<TextMode, SQL> = {
 };
 
 /** GIN skips through one condition's entries by the other's only if they are separate scan keys. */
-export const TOKEN_CONDITION = sql`
-  ${SEARCH_TOKENS} @@ request.cell_tokens and ${SEARCH_TOKENS} @@ request.filter_tokens`;
+export const TOKEN_CANDIDATES = sql`(
+  select * from area_search
+  where ${SEARCH_TOKENS} @@ request.cell_tokens and ${SEARCH_TOKENS} @@ request.filter_tokens
+  offset 0
+) candidates`;
 
 /** Lists the passes to try in order, until one matches something. */
 export function listFilterPasses(filter: AreaFilter): FilterPass[] {
@@ -58,7 +63,12 @@ export function listFilterPasses(filter: AreaFilter): FilterPass[] {
   if (!terms) return [];
   const textModes: TextMode[] = [terms.length === 0 ? 'none' : 'exact'];
   if (terms.some((term) => getTypoTarget(term) !== null)) textModes.push('typo');
-  return textModes.map((textMode) => ({ filter, terms, textMode }));
+  return textModes.map((textMode) => ({
+    filter,
+    terms,
+    textMode,
+    tokenQuery: buildFilterTokenQuery(filter, terms, textMode === 'typo'),
+  }));
 }
 
 function toWordPattern(term: SearchTerm): string {
@@ -90,18 +100,12 @@ export function buildFilterColumns({ filter, terms, textMode }: FilterPass): Req
   return columns;
 }
 
-/** The request columns that `TOKEN_CONDITION` reads. */
-export function buildTokenColumns(
-  { filter, terms, textMode }: FilterPass,
-  boxes: Bbox[]
-): RequestColumns {
+/** The request columns that `TOKEN_CANDIDATES` reads. */
+export function buildTokenColumns(pass: FilterPass, boxes: Bbox[]): RequestColumns {
   const cellQuery = buildCellTokenQuery(boxes);
   return {
     cell_tokens: ['tsquery', cellQuery],
-    filter_tokens: [
-      'tsquery',
-      buildFilterTokenQuery(filter, terms, textMode === 'typo') ?? cellQuery,
-    ],
+    filter_tokens: ['tsquery', pass.tokenQuery ?? cellQuery],
   };
 }
 

@@ -2,7 +2,7 @@ import { EARTH_RADIUS_M } from '@ferngate/domain/geometry';
 import type { SortOrder } from '@ferngate/domain/schemas/search';
 import { sql, type SQL } from 'drizzle-orm';
 import { RATING_RANK } from '../../db/schema/area-index';
-import { FILTER_CONDITIONS, TOKEN_CONDITION, type TextMode } from './filter';
+import { FILTER_CONDITIONS, TOKEN_CANDIDATES, type TextMode } from './filter';
 import { toConstantSql, type Statement } from './statement';
 
 export type ItemFormat = 'card' | 'id';
@@ -92,9 +92,12 @@ function buildScanCandidateQuery(condition: SQL, sort: SortOrder): SQL {
 
   return sql`
     with top_rated as (
-      select ${CANDIDATE_COLUMNS} from area_search
-      where rating_count > 0 and bounds && request.box and ${condition} and ${DISTANCE} <= request.radius_m
-      order by ${RATING_RANK} <-> 6::float8
+      select ${CANDIDATE_COLUMNS} from (
+        select *, ${RATING_RANK} <-> 6::float8 as rank from area_search
+        where rating_count > 0 and bounds && request.box order by rank offset 0
+      ) rated
+      where ${condition} and ${DISTANCE} <= request.radius_m
+      order by rank
       fetch first (request.row_limit) rows with ties
     )
     select * from top_rated
@@ -136,7 +139,7 @@ export function createTokenStatement(options: StatementOptions): Statement {
     buildQuery: () =>
       buildPageQuery(
         sql`
-          select ${CANDIDATE_COLUMNS} from (select * from area_search where ${TOKEN_CONDITION} offset 0) indexed
+          select ${CANDIDATE_COLUMNS} from ${TOKEN_CANDIDATES}
           where bounds && request.box and ${FILTER_CONDITIONS[options.textMode]}`,
         options
       ),

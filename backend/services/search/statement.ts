@@ -7,12 +7,12 @@ export type RequestColumns = Record<string, [type: string, value: unknown]>;
 export interface Statement {
   /** Unique for each query text and set of request columns. */
   name: string;
-  /** Returns a query of one column and at most one row, which reads its inputs from `request`. */
+  /** Returns a query of one text column and at most one row, which reads its inputs from `request`. */
   buildQuery: () => SQL;
 }
 
 interface PreparedStatement {
-  execute: (values: Record<string, unknown>) => Promise<{ result: unknown }[]>;
+  execute: (values: Record<string, unknown>) => Promise<{ result: string | null }[]>;
 }
 
 const statementCaches = new WeakMap<Executor, Map<string, PreparedStatement>>();
@@ -30,17 +30,17 @@ function prepareStatement(
     ([name, [type]]) => sql`${sql.placeholder(name)}::${sql.raw(type)} as ${sql.identifier(name)}`
   );
   return db
-    .select({ result: sql`(${statement.buildQuery()})` })
+    .select({ result: sql<string | null>`(${statement.buildQuery()})` })
     .from(sql`(select ${sql.join(columns, sql`, `)} offset 0) request`)
     .prepare(statement.name);
 }
 
-/** Runs `statement` as a prepared statement. Resolves to null if its query returns no row. */
-export async function runStatement<Result>(
+/** Runs `statement` as a prepared statement. Resolves to '' if its query returns nothing. */
+export async function runStatement(
   db: Executor,
   statement: Statement,
   request: RequestColumns
-): Promise<Result | null> {
+): Promise<string> {
   const cache = statementCaches.get(db) ?? new Map<string, PreparedStatement>();
   const prepared = cache.get(statement.name) ?? prepareStatement(db, statement, request);
   statementCaches.set(db, cache.set(statement.name, prepared));
@@ -49,7 +49,11 @@ export async function runStatement<Result>(
     Object.entries(request).map(([name, [, value]]) => [name, value])
   );
   const [row] = await prepared.execute(values);
-  return (row?.result ?? null) as Result | null;
+  return row?.result ?? '';
+}
+
+export function splitList(text: string): string[] {
+  return text === '' ? [] : text.split(',');
 }
 
 /** Writes a constant of the source code into the statement's text, where the planner can use it. */

@@ -1,7 +1,7 @@
 import { getCellSizeDegrees, MAX_GRID_ZOOM } from '@ferngate/domain/grid';
 import { MAX_VIEWPORT_FEATURES } from '@ferngate/domain/limits';
 import { sql, type SQL } from 'drizzle-orm';
-import { FILTER_CONDITIONS, TOKEN_CONDITION, type TextMode } from './filter';
+import { FILTER_CONDITIONS, TOKEN_CANDIDATES, type TextMode } from './filter';
 import { toConstantSql, type Statement } from './statement';
 
 export type IndexName = 'bounds' | 'tokens';
@@ -9,33 +9,30 @@ export type IndexName = 'bounds' | 'tokens';
 // Keeps a response of 300 outlines under 150 kB compressed.
 const VERTEX_BUDGET = toConstantSql(14_000);
 const MIN_OUTLINE_VERTEX_COUNT = toConstantSql(8);
+const FEATURE_LIMIT = toConstantSql(MAX_VIEWPORT_FEATURES);
 const CELL_SIZE_DEGREES = sql`${toConstantSql(getCellSizeDegrees(MAX_GRID_ZOOM))}::float8`;
 
-/** `request.boxes` has a second element only if the viewport crosses the 180th meridian. */
-const INTERSECTS_VIEWPORT = sql`(outline_bounds && request.boxes[1] or outline_bounds && request.boxes[2])`;
-
-const CELL_RANGES = sql`
-  json_to_recordset(request.cell_ranges) cell_range("minX" int, "minY" int, "maxX" int, "maxY" int, box box)`;
-
-const TOKEN_MATCHES = sql`(select * from area_search where ${TOKEN_CONDITION} offset 0) indexed`;
+/** `request.wrapped_box` is null unless the region crosses the 180th meridian. */
+const CANDIDATES: Record<IndexName, SQL> = {
+  tokens: TOKEN_CANDIDATES,
+  bounds: sql`(
+    select * from area_search where bounds && request.box
+    union all
+    select * from area_search where bounds && request.wrapped_box and not bounds && request.box
+    offset 0
+  ) candidates`,
+};
 
 /** Lists the ids of the matches in the viewport, up to one more than a response can hold. */
 export function createProbeStatement(textMode: TextMode, indexName: IndexName): Statement {
-  // The second test skips an area in both boxes when it is found through the second.
-  const boundsMatches = sql`
-    generate_subscripts(request.boxes, 1) box_index,
-    lateral (
-      select * from area_search
-      where bounds && request.boxes[box_index] and (box_index = 1 or not bounds && request.boxes[1])
-      limit all offset 0
-    ) indexed`;
   return {
     name: `viewport_probe_${textMode}_${indexName}`,
     buildQuery: () => sql`
-      select json_agg(id) from (
-        select id from ${indexName === 'bounds' ? boundsMatches : TOKEN_MATCHES}
-        where ${INTERSECTS_VIEWPORT} and ${FILTER_CONDITIONS[textMode]}
-        limit ${toConstantSql(MAX_VIEWPORT_FEATURES + 1)}
+      select string_agg(id::text, ',') from (
+        select id from ${CANDIDATES[indexName]}
+        where (outline_bounds && request.box or outline_bounds && request.wrapped_box)
+          and ${FILTER_CONDITIONS[textMode]}
+        limit ${FEATURE_LIMIT} + 1
       ) matches`,
   };
 }
@@ -58,54 +55,50 @@ export const OUTLINE_STATEMENT: Statement = {
       ),
       '}'
     ), ',' order by id)
-    from outlines join area_search using (id) join area_cards using (id), budget`,
+    from budget, outlines join area_search using (id) join area_cards using (id)`,
 };
 
-function buildClusterQuery(cellQuery: SQL): SQL {
-  return sql`
-    select string_agg(format(
-      '{"lat":%s,"lon":%s,"count":%s}',
-      round((grid_y_sum::float8 / area_count * ${CELL_SIZE_DEGREES} - 90) * 1e6) / 1e6,
-      round((grid_x_sum::float8 / area_count * ${CELL_SIZE_DEGREES} - 180) * 1e6) / 1e6,
-      area_count
-    ), ',' order by x, y)
-    from (${cellQuery}) cell(x, y, grid_x_sum, grid_y_sum, area_count)
-    where area_count > 0`;
-}
+const CLUSTERS = sql`
+  string_agg(format(
+    '{"lat":%s,"lon":%s,"count":%s}',
+    round((grid_y_sum::float8 / area_count * ${CELL_SIZE_DEGREES} - 90) * 1e6) / 1e6,
+    round((grid_x_sum::float8 / area_count * ${CELL_SIZE_DEGREES} - 180) * 1e6) / 1e6,
+    area_count
+  ), ',' order by x, y)`;
 
-/** Serialises the clusters from the `area_cells` rows of `request.cell_flags`. */
+const IS_GRID_CELL = sql`x = any(request.columns) and y between request.min_y and request.max_y`;
+
+/**
+ * Serialises the clusters from the `area_cells` rows of `request.cell_flags`. Returns nothing if the
+ * cells that lie wholly inside the viewport count fewer areas than `request.min_inner_count`.
+ */
 export const STORED_CLUSTER_STATEMENT: Statement = {
   name: 'viewport_stored_clusters',
-  buildQuery: () =>
-    buildClusterQuery(sql`
-      select x, y, sum(grid_x_sum), sum(grid_y_sum), sum(area_count)
-      from ${CELL_RANGES},
-      lateral (
-        select * from area_cells
-        where zoom = request.zoom and flags = any(request.cell_flags)
-          and x = any(array(select generate_series("minX", "maxX"))) and y between "minY" and "maxY"
-        offset 0
-      ) cell
-      group by x, y`),
+  buildQuery: () => sql`
+    select ${CLUSTERS} from (
+      select x, y, sum(grid_x_sum) as grid_x_sum, sum(grid_y_sum) as grid_y_sum, sum(area_count) as area_count
+      from area_cells
+      where zoom = request.zoom and flags = any(request.cell_flags) and ${IS_GRID_CELL}
+      group by x, y having sum(area_count) > 0
+    ) cells
+    having request.min_inner_count <= coalesce(sum(area_count) filter (
+      where x = any(request.inner_columns) and y > request.min_y and y < request.max_y
+    ), 0)`,
 };
 
 /** Serialises the clusters by grouping the matches, for what `area_cells` does not count. */
 export function createLiveClusterStatement(textMode: TextMode, indexName: IndexName): Statement {
   const shift = sql`(${toConstantSql(MAX_GRID_ZOOM)} - request.zoom)`;
-  const source =
-    indexName === 'bounds'
-      ? sql`area_search where bounds && cell_range.box and`
-      : sql`${TOKEN_MATCHES} where`;
   return {
     name: `viewport_live_clusters_${textMode}_${indexName}`,
-    buildQuery: () =>
-      buildClusterQuery(sql`
-        select cell.* from ${CELL_RANGES},
-        lateral (
-          select grid_x >> ${shift} as x, grid_y >> ${shift} as y, sum(grid_x), sum(grid_y), count(*)
-          from ${source} ${FILTER_CONDITIONS[textMode]}
-          group by 1, 2 offset 0
-        ) cell
-        where x between "minX" and "maxX" and y between "minY" and "maxY"`),
+    buildQuery: () => sql`
+      select ${CLUSTERS} from (
+        select
+          grid_x >> ${shift} as x, grid_y >> ${shift} as y,
+          sum(grid_x) as grid_x_sum, sum(grid_y) as grid_y_sum, count(*) as area_count
+        from ${CANDIDATES[indexName]} where ${FILTER_CONDITIONS[textMode]}
+        group by x, y offset 0
+      ) cells
+      where ${IS_GRID_CELL}`,
   };
 }
