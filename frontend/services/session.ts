@@ -2,17 +2,7 @@ import { formatCount } from '@ferngate/domain/format';
 import type { Session, User } from '@ferngate/domain/schemas/account';
 import { askToConfirm } from '@/components/ui/confirm';
 import { getDataLayer } from '@/services/active-data-layer';
-
-const privateDataListeners = new Set<() => void>();
-
-/** Registers a store that must forget its state at sign-out or a change of account. */
-export function onPrivateDataCleared(listener: () => void): void {
-  privateDataListeners.add(listener);
-}
-
-export function notifyPrivateDataCleared(): void {
-  privateDataListeners.forEach((listener) => listener());
-}
+import { countDrafts } from '@/store/draft-store';
 
 export function startSession(session: Session): Promise<void> {
   return getDataLayer().session.start(session);
@@ -32,15 +22,21 @@ export function endSession(): Promise<void> {
   return getDataLayer().session.end();
 }
 
-/** Warns of unsent changes first. Resolves with false if the member stays signed in. */
+/** Warns of unsent changes and drafts first. Resolves with false if the member stays signed in. */
 export async function signOut(): Promise<boolean> {
   const { api, outbox } = getDataLayer();
-  const unsentCount = outbox.state.getState().entries.length;
+  const counts = {
+    'unsent change': outbox.state.getState().entries.length,
+    'area draft': countDrafts(),
+  };
+  const losses = Object.entries(counts).flatMap(([noun, count]) =>
+    count > 0 ? formatCount(count, noun) : []
+  );
   const isConfirmed =
-    unsentCount === 0 ||
+    losses.length === 0 ||
     (await askToConfirm({
       title: 'Sign out with unsent changes?',
-      message: `You have ${formatCount(unsentCount, 'unsent change')}, which will be lost if you sign out now.`,
+      message: `You have ${losses.join(' and ')}, which will be lost if you sign out now.`,
       confirmLabel: 'Discard and sign out',
       cancelLabel: 'Stay signed in',
       destructive: true,

@@ -62,28 +62,22 @@ export function FavouritesScreen(): ReactNode {
   }
 
   return (
-    <View className="flex-1">
-      <Screen banner={<OfflineBanner />}>
-        <View className="min-h-[72px] flex-row items-center gap-3 px-4 pb-3 pt-4">
-          <Text variant="title" className="flex-1">
-            Favourites
-          </Text>
-          {areas.length > 0 && (
-            <IconButton
-              icon="share-variant-outline"
-              label="Share as GPX"
-              onPress={shareFavourites}
-            />
-          )}
-        </View>
-        <OutboxNotice onPress={() => navigation.navigate('UnsentChanges')} />
-        {isSignedIn && favourites.length > 0 ? (
-          <FavouriteList favourites={favourites} />
-        ) : (
-          <ScrollView>{renderStatus()}</ScrollView>
+    <Screen banner={<OfflineBanner />}>
+      <View className="min-h-[72px] flex-row items-center gap-3 px-4 pb-3 pt-4">
+        <Text variant="title" className="flex-1">
+          Favourites
+        </Text>
+        {areas.length > 0 && (
+          <IconButton icon="share-variant-outline" label="Share as GPX" onPress={shareFavourites} />
         )}
-      </Screen>
+      </View>
+      <OutboxNotice onPress={() => navigation.navigate('UnsentChanges')} />
+      {isSignedIn && favourites.length > 0 ? (
+        <FavouriteList favourites={favourites} />
+      ) : (
+        <ScrollView>{renderStatus()}</ScrollView>
+      )}
       <AdSlot />
-    </View>
+    </Screen>
   );
 }

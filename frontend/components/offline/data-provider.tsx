@@ -7,8 +7,8 @@ import { setDataLayer } from '@/services/active-data-layer';
 import { createDataLayer, type DataLayer } from '@/services/data-layer';
 import { subscribeToDeviceEvents } from '@/services/device-events';
 import { requireMember } from '@/services/require-member';
-import { notifyPrivateDataCleared } from '@/services/session';
 import { appStorage } from '@/services/storage/app-storage';
+import { clearDrafts } from '@/store/draft-store';
 import { useSessionStore } from '@/store/session-store';
 import type { Api } from '@/types/api';
 import type { TokenStore } from '@/types/token-store';
@@ -37,7 +37,7 @@ export function DataProvider({ api, tokenStore, children }: DataProviderProps): 
       storage: appStorage,
       sessionStore: useSessionStore,
       onStorageError: showErrorToast,
-      onPrivateDataCleared: notifyPrivateDataCleared,
+      onPrivateDataCleared: clearDrafts,
       onSignInRequired: requireMember,
       onChangeRefused: showRefusalToast,
     });

@@ -8,17 +8,17 @@ import { useOnline } from '@/hooks/use-online';
 
 const OFFLINE_MESSAGE = 'Offline – showing saved data';
 
-export function OfflineBanner(): ReactNode {
+export function OfflineBanner({ message = OFFLINE_MESSAGE }: { message?: string }): ReactNode {
   const isOnline = useOnline();
   // Screens behind the focused one stay mounted, and only one banner should be announced.
   const isVisible = useIsFocused() && !isOnline;
-  useAnnouncement(isVisible ? OFFLINE_MESSAGE : undefined);
+  useAnnouncement(isVisible ? message : undefined);
   if (isOnline) return null;
 
   return (
     <View className="flex-row items-center gap-2 bg-muted px-4 py-2">
       <Icon name="cloud-off-outline" size={18} />
-      <Text className="flex-1 text-sm">{OFFLINE_MESSAGE}</Text>
+      <Text className="flex-1 text-sm">{message}</Text>
     </View>
   );
 }
