@@ -1,6 +1,5 @@
 import { PALETTES, type Palette } from '@ferngate/domain/palette';
 import nativewindPreset from 'nativewind/preset';
-import path from 'node:path';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { CONTENT_MAX_WIDTH, FONT_FAMILIES } from './lib/theme';
@@ -23,7 +22,7 @@ const colourVariablesPlugin = plugin(({ addBase }) => {
 });
 
 export default {
-  content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
+  content: ['{app,components}/**/*.{ts,tsx}'],
   presets: [nativewindPreset],
   plugins: [colourVariablesPlugin],
   theme: {

@@ -1,7 +1,7 @@
 import { PALETTES, type Palette } from '@ferngate/domain/palette';
 import { createContext, use } from 'react';
 
-/** `ThemeProvider` supplies the palette, so the app subscribes to the device's theme only once. */
+/** `Providers` supplies the palette, so the app subscribes to the device's theme only once. */
 export const PaletteContext = createContext(PALETTES.light);
 
 /** For colours that a class cannot set, such as those of SVG shapes and native controls. */

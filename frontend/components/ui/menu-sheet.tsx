@@ -21,7 +21,7 @@ interface MenuSheetProps {
 
 /**
  * Closes when an item is pressed, and runs the item once it has left the screen: iOS would dismiss
- * a system dialogue, such as the share sheet, together with the menu.
+ * a system dialog, such as the share sheet, together with the menu.
  */
 export function MenuSheet({ visible, title, items, onClose }: MenuSheetProps): ReactNode {
   const selectedItemRef = useRef<MenuItem | null>(null);

@@ -22,7 +22,7 @@ export function showToast(toast: ToastOptions): void {
   useToastStore.setState({ toast });
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
