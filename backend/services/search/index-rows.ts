@@ -5,6 +5,11 @@ import { toFlagMaskSql } from './flags';
 
 const CELL_SIZE_DEGREES = getCellSizeDegrees(MAX_GRID_ZOOM);
 
+/** Rounds first, because PostgreSQL raises an error when a product of tiny numbers underflows. */
+function toRadianPointSql(lon: SQL, lat: SQL): SQL {
+  return sql`point(radians(round(${lon} * 1e12) / 1e12), radians(round(${lat} * 1e12) / 1e12))`;
+}
+
 /** Inserts the `area_search` rows of the active areas that meet `condition`. */
 export function buildSearchRowInsert(condition: SQL): SQL {
   // PostGIS sorts points along a Hilbert curve, so neighbouring areas share heap pages.
@@ -25,7 +30,7 @@ export function buildSearchRowInsert(condition: SQL): SQL {
       outline_bounds,
       search_text,
       search_name,
-      coalesce(entrance.points, array[point(radians(ST_X(centroid)), radians(ST_Y(centroid)))])
+      coalesce(entrance.points, array[${toRadianPointSql(sql`ST_X(centroid)`, sql`ST_Y(centroid)`)}])
     from (
       select
         id, type, facts, centroid, rating_count, rating_avg, search_text, search_name,
@@ -36,7 +41,7 @@ export function buildSearchRowInsert(condition: SQL): SQL {
       select
         bit_or(${toFlagMaskSql(sql`kind`)}) as flags,
         box(point(min(lon), min(lat)), point(max(lon), max(lat))) as bounds,
-        array_agg(point(radians(lon), radians(lat)) order by id) as points
+        array_agg(${toRadianPointSql(sql`lon`, sql`lat`)} order by id) as points
       from entrances where area_id = area.id
     ) entrance`;
 }

@@ -40,6 +40,11 @@ interface RadiusRequest extends ResultWindow, FilterPass {
   rowLimit: number;
 }
 
+/** PostgreSQL raises an error when the square of a tiny coordinate underflows. */
+function roundCentre({ lat, lon }: LatLon): LatLon {
+  return { lat: Math.round(lat * 1e12) / 1e12, lon: Math.round(lon * 1e12) / 1e12 };
+}
+
 /** The longitudes are unwrapped. Near a pole the box spans all of them. */
 function encloseSearchCircle({ centre: { lat, lon }, radiusM }: RadiusRequest): Bbox {
   const latSpan = (radiusM + 1) / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
@@ -108,7 +113,7 @@ export async function searchRadius(
   window: ResultWindow
 ): Promise<RadiusResult> {
   const region = {
-    centre: query.centre,
+    centre: roundCentre(query.centre),
     radiusM: query.radiusKm * 1000,
     rowLimit: window.offset + window.size + 1,
   };
