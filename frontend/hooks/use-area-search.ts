@@ -3,6 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { ListSource } from '@/components/ui/infinite-list';
 import { usePendingChanges } from '@/hooks/use-outbox';
+import { useRetryToast } from '@/hooks/use-retry-toast';
 import { useSavedAreas } from '@/hooks/use-saved-areas';
 import { flattenPages } from '@/lib/pages';
 import type { AreaSearch } from '@/lib/query-keys';
@@ -36,6 +37,7 @@ export function useAreaSearch(search: AreaSearch | null): ListSource<AreaCard> {
   const isExtended = savedCards !== undefined && savedCards.length > knownCards.length;
   const hasNextPage = server.hasNextPage && !isExtended;
   const isErrorShown = hasResult ? hasNextPage && server.isFetchNextPageError : !isLoading;
+  useRetryToast(hasResult && server.isLoadingError && !server.isFetching, server.refetch);
   return {
     items: applyRatingSummaries(savedCards ?? knownCards, changes),
     isLoading,

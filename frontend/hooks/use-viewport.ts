@@ -11,8 +11,8 @@ import { applyRatingSummaries } from '@/services/outbox/apply-changes';
 interface ViewportResult {
   /** The previous viewport's features while the next are loading. */
   viewport: Viewport | undefined;
-  isLoading: boolean;
   isFetching: boolean;
+  /** Set even while saved areas are shown. */
   error: Error | null;
   refetch(): unknown;
 }
@@ -34,12 +34,5 @@ export function useViewport(query: ViewportQuery | null): ViewportResult {
     return features && { ...features, areas: applyRatingSummaries(features.areas, changes) };
   }, [query, saved.areas, hasResponse, data, changes]);
 
-  const isLoading = !viewport && (isFetching || saved.isLoading);
-  return {
-    viewport,
-    isLoading,
-    isFetching,
-    error: viewport || isLoading ? null : error,
-    refetch: () => refetch(),
-  };
+  return { viewport, isFetching, error, refetch: () => refetch() };
 }

@@ -66,16 +66,24 @@ function decodeArea(area: EncodedArea): Area {
   return { ...area, sketch: decodeRing(area.sketch), geometry };
 }
 
+/** ASCII lets both directions skip UTF-8 conversion, which a phone may have to run in JavaScript. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[^ -~]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`
+  );
+}
+
 /** Returns deflated JSON in base64, since AsyncStorage takes only text. */
 export function encodeAreas(areas: Area[], maxVertexCount: number): string {
   const json = JSON.stringify(areas.map((area) => encodeArea(area, maxVertexCount)));
-  return fromByteArray(deflateSync(strToU8(json), { level: 1 }));
+  return fromByteArray(deflateSync(strToU8(escapeNonAscii(json), true), { level: 1 }));
 }
 
 /** Returns no areas for damaged text. */
 export function decodeAreas(text: string): Area[] {
   try {
-    const json = strFromU8(inflateSync(toByteArray(text)));
+    const json = strFromU8(inflateSync(toByteArray(text)), true);
     return z.array(encodedAreaSchema).parse(JSON.parse(json)).map(decodeArea);
   } catch {
     return [];
