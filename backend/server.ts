@@ -4,7 +4,6 @@ import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
 import type { Logger } from './core/logger';
-import { createMailer } from './core/mailer';
 import type { Settings } from './core/settings';
 import { closeDatabase, connectDatabase, type Database } from './db/client';
 import { migrateDatabase } from './db/migrate';
@@ -39,7 +38,7 @@ export async function startServer(settings: Settings, logger: Logger): Promise<R
   const app = createApp({ db, replicaDb, settings, logger });
   const server = createServer(getRequestListener(app.fetch)).listen(settings.PORT, settings.HOST);
   await once(server, 'listening');
-  const worker = await startWorker({ settings, logger, mailer: createMailer(settings) });
+  const worker = startWorker(settings, logger);
 
   return {
     port: (server.address() as AddressInfo).port,

@@ -1,63 +1,44 @@
-import { Logger as WorkerLogger, run } from 'graphile-worker';
-import { z } from 'zod';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from './core/logger';
-import type { Mailer } from './core/mailer';
+import { createMailer } from './core/mailer';
 import type { Settings } from './core/settings';
 import { closeDatabase, connectDatabase } from './db/client';
 import { deleteExpiredRows } from './services/expiry';
-import { deliverSignInMail, requeueSignInMails, SIGN_IN_MAIL_TASK } from './services/sign-in-mail';
+import { deliverDueMails } from './services/sign-in-mail';
 
-const WORKER_CONCURRENCY = 4;
-const CRONTAB = `
-*/10 * * * * delete_expired_rows ?max=1
-* * * * * requeue_sign_in_mails ?max=1
-`;
-const mailPayloadSchema = z.object({ requestId: z.string() });
+const MAIL_POLL_INTERVAL_MS = 250;
+const SWEEP_INTERVAL_MS = 5 * 60 * 1000;
 
-interface WorkerDependencies {
-  settings: Settings;
-  logger: Logger;
-  mailer: Mailer;
-}
+/** Runs the background jobs on a pool of their own, so that a flood of requests cannot delay mail. */
+export function startWorker(settings: Settings, logger: Logger): { stop: () => Promise<void> } {
+  const db = connectDatabase(settings.DATABASE_URL, { max: 2, connectionTimeoutMillis: 10_000 });
+  const mailer = createMailer(settings);
+  const controller = new AbortController();
+  const { signal } = controller;
 
-/** Runs the job queue on a pool of its own, so that a flood of requests cannot delay mail. */
-export async function startWorker(
-  dependencies: WorkerDependencies
-): Promise<{ stop: () => Promise<void> }> {
-  const { settings, logger } = dependencies;
-  const db = connectDatabase(settings.DATABASE_URL, { max: WORKER_CONCURRENCY });
-
-  /** The queue stores and logs a failed job's message, and Drizzle's can quote an address. */
-  async function runRedacted(task: Promise<void>): Promise<void> {
-    try {
-      await task;
-    } catch (error) {
-      logger.error({ error }, 'Job failed');
-      throw new Error('Job failed: see the server log');
+  async function repeatJob(runJob: () => Promise<void>, intervalMs: number): Promise<void> {
+    let hasFailed = false;
+    while (!signal.aborted) {
+      try {
+        await runJob();
+        hasFailed = false;
+      } catch (error) {
+        // One line for an outage, and not one for each poll.
+        if (!hasFailed) logger.error({ error }, 'Background job failed');
+        hasFailed = true;
+      }
+      await sleep(intervalMs, undefined, { signal }).catch(() => undefined);
     }
   }
 
-  const runner = await run({
-    pgPool: db.$client,
-    concurrency: WORKER_CONCURRENCY,
-    noHandleSignals: true,
-    logger: new WorkerLogger(() => (level, message) => {
-      if (level === 'error') logger.error(message);
-    }),
-    crontab: CRONTAB,
-    taskList: {
-      [SIGN_IN_MAIL_TASK]: (payload) =>
-        runRedacted(
-          deliverSignInMail({ ...dependencies, db }, mailPayloadSchema.parse(payload).requestId)
-        ),
-      requeue_sign_in_mails: () => runRedacted(requeueSignInMails(db)),
-      delete_expired_rows: () => runRedacted(deleteExpiredRows(db)),
-    },
-  });
-
+  const jobs = [
+    repeatJob(() => deliverDueMails({ db, mailer, settings, logger }), MAIL_POLL_INTERVAL_MS),
+    repeatJob(() => deleteExpiredRows(db), SWEEP_INTERVAL_MS),
+  ];
   return {
     stop: async () => {
-      await runner.stop();
+      controller.abort();
+      await Promise.all(jobs);
       await closeDatabase(db);
     },
   };

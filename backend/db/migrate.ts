@@ -1,12 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Logger, runMigrations } from 'graphile-worker';
 import type { Database } from './client';
 import { ADVISORY_LOCKS } from './advisory-locks';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('./migrations', import.meta.url));
-const SILENT_LOGGER = new Logger(() => () => undefined);
 
 /** Safe to call from several processes at once: they take turns on an advisory lock. */
 export async function migrateDatabase(db: Database): Promise<void> {
@@ -15,7 +13,6 @@ export async function migrateDatabase(db: Database): Promise<void> {
     await client.query('set statement_timeout = 0');
     await client.query('select pg_advisory_lock($1)', [ADVISORY_LOCKS.migration]);
     await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
-    await runMigrations({ pgPool: db.$client, logger: SILENT_LOGGER });
   } finally {
     // Destroying the connection releases the lock and discards the timeout setting.
     client.release(true);

@@ -1,21 +1,21 @@
 import { SIGN_IN_LINK_LIFETIME_MINUTES } from '@ferngate/domain/limits';
 import { hash } from '@node-rs/argon2';
-import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Logger } from '../core/logger';
 import { renderAccountDeletionMail, renderSignInMail } from '../core/mail-templates';
 import type { Mailer } from '../core/mailer';
 import { computeSha256, generateSignInCode, generateToken } from '../core/secrets';
 import type { Settings } from '../core/settings';
-import { getFirstRow, runTransaction, type Database } from '../db/client';
+import { runTransaction, type Database } from '../db/client';
 import { signInLinks, signInRequests, type MailPurpose } from '../db/schema/auth';
 import { users } from '../db/schema/users';
 import { consumeRateLimit } from './rate-limits';
 
-export const SIGN_IN_MAIL_TASK = 'send_sign_in_mail';
 export const MAIL_RETRY_CUTOFF = sql`now() - interval '15 minutes'`;
 
-const LEASE_EXPIRY = sql`now() + interval '50 seconds'`;
-const IS_UNLEASED = sql`coalesce(${signInRequests.leaseExpiresAt} < now(), true)`;
+const BATCH_SIZE = 8;
+// If this process dies during an attempt, another takes the mail over once the lease ends.
+const LEASE_EXPIRY = sql`now() + interval '1 minute'`;
 // The delay doubles with the request's age, from 1 s up to 30 s.
 const NEXT_ATTEMPT_TIME = sql`now() + least(now() - ${signInRequests.createdAt} + interval '1 second', interval '30 seconds')`;
 
@@ -26,11 +26,6 @@ interface MailDependencies {
   mailer: Mailer;
   settings: Settings;
   logger: Logger;
-}
-
-/** The job key keeps one waiting job for each request. */
-function toAddJobSql(requestId: string | SQLWrapper, runAt: SQL = sql`now()`): SQL {
-  return sql`(graphile_worker.add_job(${SIGN_IN_MAIL_TASK}, json_build_object('requestId', ${requestId}::text), run_at => ${runAt}, job_key => ${requestId}::text)).id`;
 }
 
 export async function requestSignInMail(
@@ -44,76 +39,78 @@ export async function requestSignInMail(
     if (purpose === 'delete_account' && (await tx.$count(users, eq(users.email, email))) === 0)
       return;
 
-    const request = getFirstRow(
-      await tx.insert(signInRequests).values({ email, purpose }).returning()
-    );
-    await tx.execute(sql`select ${toAddJobSql(request.id)}`);
+    await tx.insert(signInRequests).values({ email, purpose });
   });
 }
 
-/** Queues again the mail of a process that was killed, whose job stays locked for hours. */
-export async function requeueSignInMails(db: Database): Promise<void> {
-  await db.execute(
-    sql`select ${toAddJobSql(signInRequests.id)} from ${signInRequests} where ${IS_UNLEASED}`
-  );
-}
-
-/** Leases the request and stores its link. Returns nothing if it is sent, leased or too old. */
-function leaseRequest(
+/** Returns false if the request is gone, because its address's account has just been deleted. */
+function storeLink(
   db: Database,
-  requestId: string,
+  request: SignInRequest,
   hashes: { tokenHash: Buffer; codeHash: string }
-): Promise<SignInRequest | undefined> {
+): Promise<boolean> {
   return runTransaction(db, async (tx) => {
-    const [request] = await tx
-      .update(signInRequests)
-      .set({ leaseExpiresAt: LEASE_EXPIRY })
-      .where(
-        and(
-          eq(signInRequests.id, requestId),
-          gt(signInRequests.createdAt, MAIL_RETRY_CUTOFF),
-          IS_UNLEASED
-        )
-      )
-      .returning();
-    if (request) {
-      await tx.insert(signInLinks).values({
-        ...hashes,
-        email: request.email,
-        purpose: request.purpose,
-        expiresAt: sql`now() + make_interval(mins => ${SIGN_IN_LINK_LIFETIME_MINUTES})`,
-      });
-    }
-    return request;
+    const rows = await tx
+      .select()
+      .from(signInRequests)
+      .where(eq(signInRequests.id, request.id))
+      .for('share');
+    if (rows.length === 0) return false;
+    await tx.insert(signInLinks).values({
+      ...hashes,
+      email: request.email,
+      purpose: request.purpose,
+      expiresAt: sql`now() + make_interval(mins => ${SIGN_IN_LINK_LIFETIME_MINUTES})`,
+    });
+    return true;
   });
 }
 
-/** Makes the link and the code only now, so that no job or row ever holds them in clear. */
-export async function deliverSignInMail(
+/** Makes the link and the code only now, so that the queue never holds them. */
+async function deliverMail(
   { db, mailer, settings, logger }: MailDependencies,
-  requestId: string
+  request: SignInRequest
 ): Promise<void> {
   const token = generateToken();
   const code = generateSignInCode();
   const tokenHash = computeSha256(token);
-  const request = await leaseRequest(db, requestId, { tokenHash, codeHash: await hash(code) });
-  if (!request) return;
+  if (!(await storeLink(db, request, { tokenHash, codeHash: await hash(code) }))) return;
 
   const content =
     request.purpose === 'sign_in'
       ? renderSignInMail(`${settings.PUBLIC_URL}/sign-in?token=${token}`, code)
       : renderAccountDeletionMail(code);
+  const isThisRequest = eq(signInRequests.id, request.id);
   try {
     await mailer.send({ ...content, to: request.email });
   } catch (error) {
-    logger.warn({ error, requestId }, 'SMTP delivery failed');
+    logger.warn({ error, requestId: request.id }, 'SMTP delivery failed');
     await db.delete(signInLinks).where(eq(signInLinks.tokenHash, tokenHash));
-    await db
-      .update(signInRequests)
-      .set({ leaseExpiresAt: null })
-      .where(eq(signInRequests.id, requestId))
-      .returning({ jobId: toAddJobSql(requestId, NEXT_ATTEMPT_TIME) });
+    await db.update(signInRequests).set({ nextAttemptAt: NEXT_ATTEMPT_TIME }).where(isThisRequest);
     return;
   }
-  await db.delete(signInRequests).where(eq(signInRequests.id, requestId));
+  await db.delete(signInRequests).where(isThisRequest);
+}
+
+/** Leases a batch of queued mails and sends them. Any number of processes may call it at once. */
+export async function deliverDueMails(dependencies: MailDependencies): Promise<void> {
+  const { db } = dependencies;
+  const dueIds = db
+    .select({ id: signInRequests.id })
+    .from(signInRequests)
+    .where(
+      and(
+        lte(signInRequests.nextAttemptAt, sql`now()`),
+        gt(signInRequests.createdAt, MAIL_RETRY_CUTOFF)
+      )
+    )
+    .orderBy(signInRequests.nextAttemptAt)
+    .limit(BATCH_SIZE)
+    .for('update', { skipLocked: true });
+  const requests = await db
+    .update(signInRequests)
+    .set({ nextAttemptAt: LEASE_EXPIRY })
+    .where(sql`${signInRequests.id} = any(array${dueIds})`)
+    .returning();
+  await Promise.all(requests.map((request) => deliverMail(dependencies, request)));
 }

@@ -6,7 +6,7 @@ import { createMailer } from '../core/mailer';
 import { readSettings } from '../core/settings';
 import { rateLimits, sessions, signInLinks, signInRequests } from '../db/schema/auth';
 import { deleteExpiredRows } from '../services/expiry';
-import { deliverSignInMail, requestSignInMail, requeueSignInMails } from '../services/sign-in-mail';
+import { deliverDueMails, requestSignInMail } from '../services/sign-in-mail';
 import { startWorker } from '../worker';
 import { createTestDatabase } from './support/database';
 import { insertMember } from './support/fixtures';
@@ -33,17 +33,10 @@ async function startTestMailCatcher(port) {
   return mail;
 }
 
-async function startTestWorker(dependencies) {
-  const worker = await startWorker(dependencies);
-  onTestFinished(() => worker.stop());
-}
-
-async function insertRequest(values) {
-  const [request] = await db
+function insertRequest(values) {
+  return db
     .insert(signInRequests)
-    .values({ purpose: 'sign_in', ...values })
-    .returning();
-  return request;
+    .values({ purpose: 'sign_in', nextAttemptAt: new Date(0), ...values });
 }
 
 test('a mail is retried until the SMTP server is back', async () => {
@@ -51,7 +44,7 @@ test('a mail is retried until the SMTP server is back', async () => {
   const stoppedMail = await startMailCatcher({});
   await stoppedMail.close();
   const dependencies = createDependencies(stoppedMail.url);
-  await startTestWorker(dependencies);
+  onTestFinished(startWorker(dependencies.settings, dependencies.logger).stop);
 
   await requestSignInMail(db, { email, purpose: 'sign_in', clientAddress: 'test' });
   await vi.waitFor(
@@ -65,32 +58,35 @@ test('a mail is retried until the SMTP server is back', async () => {
 
 test('a mail is not sent after 15 minutes', async () => {
   const mail = await startTestMailCatcher();
-  const request = await insertRequest({
+  await insertRequest({
     email: 'late@example.org',
     createdAt: sql`now() - interval '16 minutes'`,
   });
-  await deliverSignInMail(createDependencies(mail.url), request.id);
+  await deliverDueMails(createDependencies(mail.url));
   expect(mail.messages).toEqual([]);
 });
 
 test('two attempts at once send one mail', async () => {
   const mail = await startTestMailCatcher();
-  const request = await insertRequest({ email: 'once@example.org' });
+  await insertRequest({ email: 'once@example.org' });
   const dependencies = createDependencies(mail.url);
-  await Promise.all([
-    deliverSignInMail(dependencies, request.id),
-    deliverSignInMail(dependencies, request.id),
-  ]);
+  await Promise.all([deliverDueMails(dependencies), deliverDueMails(dependencies)]);
   expect(mail.messages).toHaveLength(1);
 });
 
-test('a mail that a killed process had leased is sent by another', async () => {
-  const email = 'orphaned@example.org';
+test('a mail whose attempt never ended is sent by another process after its lease', async () => {
   const mail = await startTestMailCatcher();
-  await insertRequest({ email, leaseExpiresAt: sql`now() - interval '1 second'` });
-  await startTestWorker(createDependencies(mail.url));
-  await requeueSignInMails(db);
-  expect((await mail.waitForMail(email)).code).toMatch(/^\d{8}$/);
+  const dependencies = createDependencies(mail.url);
+  const hungMailer = { send: vi.fn(() => new Promise(() => undefined)) };
+  await insertRequest({ email: 'orphaned@example.org' });
+  void deliverDueMails({ ...dependencies, mailer: hungMailer });
+  await vi.waitFor(() => expect(hungMailer.send).toHaveBeenCalled(), 30_000);
+
+  await db.execute(
+    sql`update sign_in_requests set next_attempt_at = next_attempt_at - interval '1 minute'`
+  );
+  await deliverDueMails(dependencies);
+  expect(mail.messages).toHaveLength(1);
 });
 
 test('the sweep deletes expired requests, links, sessions and counters', async () => {

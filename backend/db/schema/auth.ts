@@ -20,15 +20,14 @@ export const sessions = pgTable(
 export const mailPurpose = pgEnum('mail_purpose', ['sign_in', 'delete_account']);
 export type MailPurpose = (typeof mailPurpose.enumValues)[number];
 
-/** A queued mail. Its job holds only the id, so deleting this row erases the address. */
+/** The job queue of mails that are not yet sent. */
 export const signInRequests = pgTable(
   'sign_in_requests',
   {
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull(),
     purpose: mailPurpose().notNull(),
-    /** Set while an attempt is running, so that no second one starts. */
-    leaseExpiresAt: createTimestampColumn(),
+    nextAttemptAt: createTimestampColumn().notNull().defaultNow(),
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.email)]
