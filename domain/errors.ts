@@ -56,7 +56,8 @@ const DEFAULT_ZOD_MESSAGE_PATTERN = /^(Invalid|Too (big|small)|Unrecognized)/;
 /** Converts the first issue of a failed parse into a 422 that names the field. */
 export function createValidationError(error: z.core.$ZodError): ApiError {
   const [issue] = error.issues;
-  const field = issue?.path.join('.') || 'body';
+  // A trailing index is dropped, so that a bad item of `types` or `centre` names the parameter.
+  const field = issue?.path.join('.').replace(/(\.\d+)+$/, '') || 'body';
   const message = issue?.message ?? 'Invalid input';
   const isDefaultMessage = DEFAULT_ZOD_MESSAGE_PATTERN.test(message);
   return createRuleError(field, isDefaultMessage ? `${field}: ${message}` : message);

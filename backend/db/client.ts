@@ -8,7 +8,8 @@ export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0
 export type Executor = Omit<Database, '$client' | '_'>;
 
 // JIT compilation and the default page cost make the nearest-neighbour search many times slower.
-const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+// With the default work_mem, the bitmap of a worldwide filtered viewport becomes lossy.
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1 -c work_mem=32MB';
 
 /** A lost connection rejects the query that uses it; unhandled, its event would end the process. */
 function ignoreConnectionError(): void {}
