@@ -3,6 +3,7 @@ import type { Actor } from '@ferngate/domain/permissions';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { computeSha256, generateToken } from '../core/secrets';
 import type { Executor } from '../db/client';
+import { cachePreparedQuery } from '../db/prepared-query';
 import { sessions } from '../db/schema/auth';
 import { users } from '../db/schema/users';
 
@@ -22,9 +23,8 @@ export async function createSession(
   return token;
 }
 
-export async function findSessionActor(db: Executor, token: string): Promise<SessionActor | null> {
-  const tokenHash = computeSha256(token);
-  const [row] = await db
+const getSessionQuery = cachePreparedQuery((db) =>
+  db
     .select({
       actor: { id: users.id, role: users.role, suspended: users.suspended },
       // Recording use at most hourly keeps almost every read free of a write.
@@ -32,7 +32,18 @@ export async function findSessionActor(db: Executor, token: string): Promise<Ses
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.lastUsedAt, SESSION_IDLE_CUTOFF)));
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.lastUsedAt, SESSION_IDLE_CUTOFF)
+      )
+    )
+    .prepare('find_session')
+);
+
+export async function findSessionActor(db: Executor, token: string): Promise<SessionActor | null> {
+  const tokenHash = computeSha256(token);
+  const [row] = await getSessionQuery(db).execute({ tokenHash });
   if (!row) return null;
 
   if (!row.isUseRecorded) {
