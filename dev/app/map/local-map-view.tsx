@@ -1,9 +1,9 @@
 import type { ReactElement, WheelEvent } from 'react';
 import { View } from 'react-native';
 import { MapCanvas } from '@/components/map/map-canvas';
-import { PaperGrid } from '@/components/map/paper-view';
 import { useLiveCamera } from '@/hooks/use-live-camera';
 import type { MapViewProps } from '@/types/map-view';
+import { WorldBackdrop } from './world-backdrop';
 
 declare module 'react-native' {
   interface ViewProps {
@@ -30,7 +30,7 @@ export function LocalMapView(props: MapViewProps): ReactElement {
 
   return (
     <View className="flex-1" onWheel={handleWheel}>
-      <MapCanvas {...props} liveCamera={liveCamera} Backdrop={PaperGrid} />
+      <MapCanvas {...props} liveCamera={liveCamera} Backdrop={WorldBackdrop} />
     </View>
   );
 }

@@ -12,10 +12,10 @@ import {
   type Ref,
 } from 'react';
 import { View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useMapViewport } from '@/hooks/use-map-viewport';
 import type { MapViewProps } from '@/types/map-view';
-import { MapButton } from './map-button';
 import { MapOverlay, type MapOverlayHandle } from './map-overlay';
 import { PaperView } from './paper-view';
 import { ScaleBar } from './scale-bar';
@@ -41,7 +41,7 @@ interface MapSurfaceProps extends Partial<
   onProjectionChange?: (projection: Projection) => void;
   /** Draws above the map. Touches that miss the returned views reach the map. */
   renderOverlay?: (projection: Projection) => ReactNode;
-  /** `MapButton`s to show below the zoom buttons. */
+  /** `IconButton`s to show below the zoom buttons. */
   controls?: ReactNode;
   /** Floats along the bottom edge, below the scale and the buttons. */
   footer?: ReactNode;
@@ -118,8 +118,8 @@ export function MapSurface({
         <View pointerEvents="box-none" className="flex-row items-end">
           {projection && <ScaleBar projection={projection} />}
           <View pointerEvents="box-none" className="ml-auto gap-2">
-            <MapButton icon="plus" label="Zoom in" onPress={() => zoomBy(2)} />
-            <MapButton icon="minus" label="Zoom out" onPress={() => zoomBy(0.5)} />
+            <IconButton icon="plus" label="Zoom in" onPress={() => zoomBy(2)} />
+            <IconButton icon="minus" label="Zoom out" onPress={() => zoomBy(0.5)} />
             {controls}
           </View>
         </View>

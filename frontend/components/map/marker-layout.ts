@@ -1,4 +1,4 @@
-import type { Point, Projection } from '@ferngate/domain/projection';
+import { measurePixelDistance, type Point, type Projection } from '@ferngate/domain/projection';
 import type { MapMarker } from '@/types/map-view';
 
 export const MARKER_TARGET_SIZE = 44;
@@ -15,11 +15,7 @@ interface MarkerLayout {
   dots: PlacedMarker[];
 }
 
-export function measurePixelDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-export function hasSymbol(marker: MapMarker): boolean {
+function hasSymbol(marker: MapMarker): boolean {
   return marker.icon !== undefined || marker.text !== undefined;
 }
 

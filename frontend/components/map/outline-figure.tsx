@@ -1,3 +1,4 @@
+import type { ColourRole } from '@ferngate/domain/palette';
 import {
   createProjection,
   enclosePositions,
@@ -13,15 +14,20 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { usePalette } from '@/hooks/use-palette';
-import { toAreaPolygon, toEntranceMarker } from './map-features';
+import { toEntranceMarker } from './map-features';
 import { PaperView } from './paper-view';
 import { ScaleBar } from './scale-bar';
 
 const PADDING = 28;
 
+interface FigureArea extends Pick<Area, 'id' | 'name' | 'type' | 'geometry'> {
+  /** Defaults to the colour of the area's type. */
+  colour?: ColourRole;
+}
+
 interface OutlineFigureProps {
   /** At least one. */
-  areas: readonly Pick<Area, 'id' | 'name' | 'type' | 'geometry'>[];
+  areas: readonly FigureArea[];
   entrances?: readonly EntranceCreate[];
   height: number;
   /** The part of `height` that a status bar or buttons cover. */
@@ -67,7 +73,11 @@ export function OutlineFigure({
             isDoubleTapZoomEnabled={false}
             size={projection.size}
             bbox={projection.bbox}
-            polygons={areas.map((area) => toAreaPolygon(area, palette))}
+            polygons={areas.map(({ id, type, geometry, colour }) => ({
+              id,
+              outline: geometry,
+              colour: palette[colour ?? type],
+            }))}
             markers={entrances.map((entrance) => toEntranceMarker(entrance, entranceColour))}
           />
           <View className="absolute bottom-3 left-4">

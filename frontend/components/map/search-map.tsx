@@ -1,0 +1,33 @@
+import { toLatLon } from '@ferngate/domain/geometry';
+import { PAGE_SIZE } from '@ferngate/domain/limits';
+import { encloseCircle, enclosePositions } from '@ferngate/domain/projection';
+import type { AreaCard } from '@ferngate/domain/schemas/area';
+import type { Bbox } from '@ferngate/domain/schemas/geometry';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAreaSearch } from '@/hooks/use-area-search';
+import type { AreaSearch } from '@/lib/query-keys';
+import { AreaMap } from './area-map';
+
+const WORLD_BBOX: Bbox = [-170, -60, 190, 75];
+const MIN_RADIUS_M = 1000;
+
+/** Frames the centre and the first page of results, or the whole radius if there are none. */
+function frameSearch({ centre, radiusKm }: AreaSearch, results: AreaCard[]): Bbox {
+  if (results.length === 0) return encloseCircle(centre, radiusKm * 1000);
+
+  const [west, south, east, north] = encloseCircle(centre, MIN_RADIUS_M);
+  const vertices = results.slice(0, PAGE_SIZE).flatMap((card) => card.sketch.map(toLatLon));
+  return enclosePositions([toLatLon([west, south]), toLatLon([east, north]), ...vertices]);
+}
+
+/** Opens the map on the current search, once its first results have arrived. */
+export function SearchMap({ search }: { search: AreaSearch | null }): ReactElement {
+  const { items, isLoading } = useAreaSearch(search);
+  const [initialBbox, setInitialBbox] = useState(search ? null : WORLD_BBOX);
+  if (search && !initialBbox && !isLoading) setInitialBbox(frameSearch(search, items));
+
+  if (!initialBbox)
+    return <View accessible role="progressbar" aria-label="Loading" className="flex-1 bg-muted" />;
+  return <AreaMap initialBbox={initialBbox} searchResults={items} />;
+}
