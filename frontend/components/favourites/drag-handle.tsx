@@ -6,6 +6,8 @@ import { IconButton } from '@/components/ui/icon-button';
 
 /** Less than a scroll view needs, so that the handle wins the touch. */
 const ACTIVATION_DISTANCE = 5;
+/** Releasing a mouse after a drag also reports a press. */
+const PRESS_SUPPRESSION_MS = 300;
 
 export interface DragCallbacks {
   onDragStart(): void;
@@ -27,18 +29,18 @@ export function DragHandle({
 }: DragHandleProps): ReactNode {
   // The handle itself moves when the list scrolls, so the drag is measured in the window.
   const startY = useSharedValue(0);
-  const hasDragged = useSharedValue(false);
+  const dragEndedAt = useSharedValue(0);
   const pan = Gesture.Pan()
     .withTestId(label)
     .runOnJS(true)
     .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onBegin((event) => startY.set(event.absoluteY))
-    .onStart(() => {
-      hasDragged.set(true);
-      onDragStart();
-    })
+    .onStart(onDragStart)
     .onUpdate((event) => onDragMove(event.absoluteY - startY.get()))
-    .onEnd((_, isCompleted) => onDragEnd(isCompleted));
+    .onEnd((_, isCompleted) => {
+      dragEndedAt.set(Date.now());
+      onDragEnd(isCompleted);
+    });
 
   return (
     <GestureDetector gesture={pan}>
@@ -48,8 +50,7 @@ export function DragHandle({
           variant="plain"
           colour="muted-foreground"
           label={label}
-          onPressIn={() => hasDragged.set(false)}
-          onPress={() => !hasDragged.get() && onPress()}
+          onPress={() => Date.now() - dragEndedAt.get() > PRESS_SUPPRESSION_MS && onPress()}
         />
       </View>
     </GestureDetector>
