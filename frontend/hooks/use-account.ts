@@ -1,8 +1,13 @@
-import type { PasswordUpdate } from '@ferngate/domain/schemas/account';
+import type { AccountUpdate, PasswordUpdate } from '@ferngate/domain/schemas/account';
 import type { AreaSummary } from '@ferngate/domain/schemas/area';
 import type { CommentWithArea } from '@ferngate/domain/schemas/comment';
 import type { Page } from '@ferngate/domain/schemas/common';
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import type { ListSource } from '@/components/ui/infinite-list';
 import { showToast } from '@/components/ui/toast';
 import { showErrorToast } from '@/components/ui/error-toast';
@@ -16,6 +21,15 @@ import { useSessionStore } from '@/store/session-store';
 import { useDependencies } from './use-dependencies';
 import { useMemberPages, type PagedQuery } from './use-member-pages';
 import { usePendingChanges } from './use-outbox';
+
+export function useSaveName(): (update: AccountUpdate) => Promise<void> {
+  const { api } = useDependencies();
+  const queryClient = useQueryClient();
+  return async (update) => {
+    updateSessionUser(await api.updateAccount(update));
+    void queryClient.invalidateQueries({ queryKey: queryKeys.allComments });
+  };
+}
 
 export function useSavePassword(): (update: PasswordUpdate) => Promise<void> {
   const { api } = useDependencies();

@@ -4,15 +4,14 @@ import { NAME_FIELD_PROPS } from '@/components/account/name-field-props';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SubmitButton } from '@/components/ui/submit-button';
+import { useSaveName } from '@/hooks/use-account';
 import { useCloseScreen } from '@/hooks/use-close-screen';
-import { useDependencies } from '@/hooks/use-dependencies';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { runAsMember } from '@/services/require-member';
-import { updateSessionUser } from '@/services/session';
 import { useSessionStore } from '@/store/session-store';
 
 export function AccountNameScreen(): ReactNode {
-  const { api } = useDependencies();
+  const saveName = useSaveName();
   const closeScreen = useCloseScreen();
   const displayName = useSessionStore((state) => state.user?.displayName ?? '');
   const form = useSchemaForm({
@@ -20,7 +19,7 @@ export function AccountNameScreen(): ReactNode {
     defaultValues: { displayName },
     onSubmit: (update) =>
       runAsMember(async () => {
-        updateSessionUser(await api.updateAccount(update));
+        await saveName(update);
         closeScreen();
       }),
   });

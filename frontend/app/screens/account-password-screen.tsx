@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { RootScreenProps } from '@/app/navigation-types';
 import { PasswordField } from '@/components/account/password-field';
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { FormScreen } from '@/components/ui/form-screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
@@ -52,10 +53,11 @@ export function AccountPasswordScreen({
       <FormScreen
         title={title}
         footer={<Button label="Confirm by e-mail" icon="email-outline" onPress={confirmByEmail} />}>
-        <Text className="text-muted-foreground">
-          With a password you can sign in without waiting for an e-mail. First we need to check that
-          it’s you.
-        </Text>
+        <EmptyState
+          icon="lock-outline"
+          title="First, confirm it’s you"
+          message="With a password you can sign in without waiting for an e-mail."
+        />
       </FormScreen>
     );
   }

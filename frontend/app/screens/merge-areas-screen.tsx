@@ -3,6 +3,7 @@ import type { RootScreenProps } from '@/app/navigation-types';
 import { MemberScreen } from '@/components/account/member-screen';
 import { MergeCandidateList } from '@/components/moderation/merge-candidate-list';
 import { MergePreview, type MergeChoice } from '@/components/moderation/merge-preview';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
@@ -15,6 +16,15 @@ export function MergeAreasScreen({ route }: RootScreenProps<'MergeAreas'>): Reac
 
   function renderCandidates(): ReactNode {
     if (!area) return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
+    if (area.id !== route.params.areaId || area.status !== 'active') {
+      return (
+        <EmptyState
+          icon="check-all"
+          title="Already dealt with"
+          message="Another moderator has merged or hidden this area."
+        />
+      );
+    }
     return (
       <MergeCandidateList
         area={area}

@@ -7,22 +7,12 @@ import { CommentMenu } from '@/components/comments/comment-menu';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { InfiniteList } from '@/components/ui/infinite-list';
-import type { MenuItem } from '@/components/ui/menu-sheet';
 import { useMyComments } from '@/hooks/use-account';
 import { getCommentAreaName } from '@/lib/comment-area';
 
 export function MyCommentsScreen({ navigation }: RootScreenProps<'MyComments'>): ReactNode {
   const comments = useMyComments();
   const [selectedComment, setSelectedComment] = useState<CommentWithArea | null>(null);
-  const areaItems: MenuItem[] = selectedComment?.areaName
-    ? [
-        {
-          label: `Open ${selectedComment.areaName}`,
-          icon: 'map-marker-outline',
-          onPress: () => navigation.navigate('AreaDetail', { areaId: selectedComment.areaId }),
-        },
-      ]
-    : [];
 
   return (
     <>
@@ -35,6 +25,7 @@ export function MyCommentsScreen({ navigation }: RootScreenProps<'MyComments'>):
               comment={item}
               title={getCommentAreaName(item)}
               leading={<IconTile icon="map-marker-outline" />}
+              onPressTitle={() => navigation.navigate('AreaDetail', { areaId: item.areaId })}
               onOpenMenu={() => setSelectedComment(item)}
             />
           )}
@@ -48,11 +39,7 @@ export function MyCommentsScreen({ navigation }: RootScreenProps<'MyComments'>):
         />
       </MemberScreen>
       {/* Outside MemberScreen, so that an edit in progress outlives an expired session. */}
-      <CommentMenu
-        comment={selectedComment}
-        extraItems={areaItems}
-        onClose={() => setSelectedComment(null)}
-      />
+      <CommentMenu comment={selectedComment} onClose={() => setSelectedComment(null)} />
     </>
   );
 }

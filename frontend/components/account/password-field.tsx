@@ -14,7 +14,7 @@ type PasswordFieldProps<Values extends FieldValues, Output> = ComponentProps<
 const NEW_PASSWORD_PROPS = {
   autoComplete: 'new-password',
   passwordRules: `minlength: ${TEXT_LIMITS.password.min}; maxlength: ${TEXT_LIMITS.password.max};`,
-  hint: `At least ${TEXT_LIMITS.password.min} characters. A few unrelated words work well.`,
+  hint: `At least ${TEXT_LIMITS.password.min} characters. Try a few unrelated words.`,
 } as const;
 
 export function PasswordField<Values extends FieldValues, Output>({

@@ -1,34 +1,56 @@
 import { formatAge } from '@ferngate/domain/format';
-import type { Comment } from '@ferngate/domain/schemas/comment';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import type { ShownComment } from '@/services/outbox/apply-changes';
 import { useSessionStore } from '@/store/session-store';
 import { HiddenBadge, PendingBadge } from './status-badges';
 
 interface CommentCardProps {
-  comment: Comment & { isPending: boolean };
+  comment: ShownComment;
   /** The author's name on an area, and the area's name in the member's own list. */
   title: string;
-  leading?: ReactNode;
+  leading: ReactNode;
+  onPressTitle?: () => void;
   onOpenMenu: () => void;
 }
 
-export function CommentCard({ comment, title, leading, onOpenMenu }: CommentCardProps): ReactNode {
+export function CommentCard({
+  comment,
+  title,
+  leading,
+  onPressTitle,
+  onOpenMenu,
+}: CommentCardProps): ReactNode {
   const isSuspended = useSessionStore((state) => state.user?.suspended ?? false);
+  const heading = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="label">{title}</Text>
+        <Text variant="caption">
+          {formatAge(comment.createdAt)}
+          {comment.editedAt ? ' · edited' : ''}
+        </Text>
+      </View>
+    </>
+  );
+
   return (
     <Card className="gap-2">
       <View className="flex-row items-center gap-3">
-        {leading}
-        <View className="flex-1">
-          <Text variant="label">{title}</Text>
-          <Text variant="caption">
-            {formatAge(comment.createdAt)}
-            {comment.editedAt ? ' · edited' : ''}
-          </Text>
-        </View>
+        {onPressTitle ? (
+          <Pressable
+            role="button"
+            onPress={onPressTitle}
+            className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-60">
+            {heading}
+          </Pressable>
+        ) : (
+          heading
+        )}
         {!isSuspended && (
           <IconButton
             variant="plain"

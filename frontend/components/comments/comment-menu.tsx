@@ -16,8 +16,6 @@ import { EditCommentSheet } from './edit-comment-sheet';
 interface CommentMenuProps {
   /** Null closes the menu. */
   comment: CommentWithArea | null;
-  /** Listed before the comment's own actions. */
-  extraItems?: MenuItem[];
   onClose: () => void;
 }
 
@@ -32,7 +30,7 @@ async function deleteComment(comment: CommentWithArea): Promise<void> {
 }
 
 /** Edit and Delete for the member's own comment; Report and Block for anyone else's. */
-export function CommentMenu({ comment, extraItems = [], onClose }: CommentMenuProps): ReactNode {
+export function CommentMenu({ comment, onClose }: CommentMenuProps): ReactNode {
   const user = useSessionStore((state) => state.user);
   const setBlocked = useSetBlocked();
   const [editedComment, setEditedComment] = useState<CommentWithArea | null>(null);
@@ -80,7 +78,7 @@ export function CommentMenu({ comment, extraItems = [], onClose }: CommentMenuPr
       <MenuSheet
         visible={comment !== null}
         title="Comment options"
-        items={[...extraItems, ...listItems()]}
+        items={listItems()}
         onClose={onClose}
       />
       <EditCommentSheet comment={editedComment} onClose={() => setEditedComment(null)} />

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { askToConfirm } from '@/components/ui/confirm';
 import { Text } from '@/components/ui/text';
 import { useSuspension } from '@/hooks/use-moderation-actions';
+import { useSessionStore } from '@/store/session-store';
 
 export function CaseAuthor({
   author,
@@ -12,6 +13,7 @@ export function CaseAuthor({
   author: NonNullable<ModerationCase['author']>;
 }): ReactNode {
   const suspension = useSuspension();
+  const isOwnContent = useSessionStore((state) => state.user?.id === author.id);
   const { id: userId, displayName, suspended } = author;
 
   async function confirmSuspension(): Promise<void> {
@@ -25,6 +27,7 @@ export function CaseAuthor({
     if (isConfirmed) suspension.mutate({ userId, displayName, suspended: true });
   }
 
+  if (isOwnContent) return <Text variant="muted">By you</Text>;
   return (
     <View className="-my-1 flex-row items-center gap-3">
       <Text variant="muted" className="flex-1">

@@ -5,7 +5,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import { getCommentAreaName } from '@/lib/comment-area';
 import { SketchTile } from './sketch-tile';
 
 function describeReports({ reports }: ModerationCase): string {
@@ -31,7 +30,7 @@ export function CaseHeader({ moderationCase }: { moderationCase: ModerationCase 
   ) : (
     <ListRow
       icon="comment-outline"
-      title={`Comment on ${getCommentAreaName(target)}`}
+      title={`Comment on ${target.areaName ?? 'a hidden area'}`}
       subtitle={describeReports(moderationCase)}
       trailing={chevron}
       onPress={() => navigation.navigate('AreaDetail', { areaId: target.areaId })}

@@ -4,7 +4,6 @@ import {
   reportCreateSchema,
   type Target,
 } from '@ferngate/domain/schemas/moderation';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
@@ -17,9 +16,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
-import { useDependencies } from '@/hooks/use-dependencies';
+import { useSendReport } from '@/hooks/use-reports';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { queryKeys } from '@/lib/query-keys';
 import { runAsMember } from '@/services/require-member';
 import { REPORT_REASON_LABELS } from './report-reasons';
 
@@ -32,8 +30,7 @@ interface ReportSheetProps {
 const reportFormSchema = reportCreateSchema.pick({ reason: true, note: true });
 
 export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
-  const { api } = useDependencies();
-  const queryClient = useQueryClient();
+  const sendReport = useSendReport();
   const targetType = target?.targetType ?? 'area';
 
   const form = useSchemaForm({
@@ -42,9 +39,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
     async onSubmit(values) {
       if (!target) return;
       await runAsMember(async () => {
-        await api.createReport({ ...target, ...values });
-        // This report may be the one that hides the comment.
-        void queryClient.invalidateQueries({ queryKey: queryKeys.allComments });
+        await sendReport({ ...target, ...values });
         closeSheet();
         showToast({ message: 'Thank you. A moderator will take a look' });
       });

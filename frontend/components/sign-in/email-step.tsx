@@ -51,6 +51,7 @@ export function EmailStep({ flow, email, isPasswordReset }: EmailStepProps): Rea
 
   return (
     <StepLayout
+      showsLogo
       {...INTRODUCTIONS[isPasswordReset ? 'passwordReset' : sessionStatus]}
       footer={<SubmitButton form={form} label="E-mail me a link" icon="email-outline" />}>
       <FormTextField

@@ -19,6 +19,7 @@ export function PasswordStep({ flow, email }: { flow: SignInFlow; email: string 
 
   return (
     <StepLayout
+      showsLogo
       heading="Welcome back"
       description="Sign in with your e-mail address and password."
       footer={<SubmitButton form={form} label="Sign in" />}>

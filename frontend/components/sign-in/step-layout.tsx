@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import appIcon from '@/assets/icon.png';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -7,14 +8,24 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 interface StepLayoutProps {
   heading: string;
   description: ReactNode;
+  showsLogo?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function StepLayout({ heading, description, footer, children }: StepLayoutProps): ReactNode {
+export function StepLayout({
+  heading,
+  description,
+  showsLogo = false,
+  footer,
+  children,
+}: StepLayoutProps): ReactNode {
   useAnnouncement(heading);
   return (
     <FormScreen title="Sign in" backIcon="close" footer={footer}>
+      {showsLogo && (
+        <Image aria-hidden source={appIcon} resizeMethod="resize" style={styles.logo} />
+      )}
       <View className="gap-2 pb-1">
         <Text variant="title">{heading}</Text>
         <Text className="text-muted-foreground">{description}</Text>
@@ -23,3 +34,5 @@ export function StepLayout({ heading, description, footer, children }: StepLayou
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ logo: { width: 64, height: 64, borderRadius: 16 } });
