@@ -4,7 +4,6 @@ import type { TripPack, TripPackQuery } from '@ferngate/domain/schemas/search';
 import type { Executor } from '../db/client';
 import { selectAreasById } from './area-detail';
 import { searchRadius } from './search/radius-search';
-import { splitList } from './search/statement';
 
 export async function getTripPack(
   db: Executor,
@@ -17,7 +16,7 @@ export async function getTripPack(
     size: TRIP_PACK_SIZE,
     format: 'id',
   });
-  const areas = await selectAreasById(db, actor, splitList(items));
+  const areas = await selectAreasById(db, actor, items === '' ? [] : items.split(','));
   // An area can be hidden or merged between the two statements.
   return { items: areas.filter((area) => area.status === 'active') };
 }

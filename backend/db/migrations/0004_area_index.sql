@@ -13,6 +13,7 @@ DECLARE
   cell_size float8;
 BEGIN
   FOREACH word IN ARRAY string_to_array(trim(search_text), ' ') LOOP
+    tokens := tokens || ('w' || left(word, 2));
     tokens := tokens || ('w' || left(word, 4));
   END LOOP;
   FOR start_index IN 1 .. length(search_name) - 1 LOOP

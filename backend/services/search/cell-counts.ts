@@ -5,8 +5,8 @@ import { sql, type SQL } from 'drizzle-orm';
 import { listRequiredFlags, toFlagMask } from './flags';
 
 /** Above these zooms a viewport holds few enough areas to group them on request. */
-const MAX_TOTAL_COUNT_ZOOM = 12;
-const MAX_FLAG_COUNT_ZOOM = 10;
+const MAX_TOTAL_COUNT_ZOOM = 13;
+const MAX_FLAG_COUNT_ZOOM = 11;
 
 const COUNTED_FLAG_MASK = toFlagMask([...AREA_TYPES, 'parking', 'transit']);
 

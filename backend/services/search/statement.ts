@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client';
+import { cachePreparedQuery } from '../../db/prepared-query';
 
 /** Maps each column of `request` to its PostgreSQL type and its value. */
 export type RequestColumns = Record<string, [type: string, value: unknown]>;
@@ -15,7 +16,7 @@ interface PreparedStatement {
   execute: (values: Record<string, unknown>) => Promise<{ result: string | null }[]>;
 }
 
-const statementCaches = new WeakMap<Executor, Map<string, PreparedStatement>>();
+const getStatementCache = cachePreparedQuery(() => new Map<string, PreparedStatement>());
 
 /**
  * OFFSET 0 keeps the planner from inlining the request's values. A custom plan is then never cheaper
@@ -41,19 +42,15 @@ export async function runStatement(
   statement: Statement,
   request: RequestColumns
 ): Promise<string> {
-  const cache = statementCaches.get(db) ?? new Map<string, PreparedStatement>();
+  const cache = getStatementCache(db);
   const prepared = cache.get(statement.name) ?? prepareStatement(db, statement, request);
-  statementCaches.set(db, cache.set(statement.name, prepared));
+  cache.set(statement.name, prepared);
 
   const values = Object.fromEntries(
     Object.entries(request).map(([name, [, value]]) => [name, value])
   );
   const [row] = await prepared.execute(values);
   return row?.result ?? '';
-}
-
-export function splitList(text: string): string[] {
-  return text === '' ? [] : text.split(',');
 }
 
 /** Writes a constant of the source code into the statement's text, where the planner can use it. */

@@ -10,7 +10,7 @@ import { FLAG_BITS, listRequiredFlags } from './flags';
 const CELL_TOKEN_ZOOMS = [10, 8, 5];
 const WORLD_TOKEN_ZOOM = 2;
 const MAX_CELL_TOKEN_COUNT = 12;
-const WORD_PREFIX_LENGTH = 4;
+const WORD_PREFIX_LENGTH = { short: 2, long: 4 };
 const TRIGRAM_LENGTH = 3;
 // More conditions than this cost GIN more than the rows that they exclude.
 const MAX_TERM_COUNT = 4;
@@ -36,8 +36,9 @@ function buildNameSubstringQuery(text: string): string {
 }
 
 function buildTermQuery({ text, isPrefixOnly }: SearchTerm): string {
-  const wordQuery =
-    text.length < WORD_PREFIX_LENGTH ? `w${text}:*` : `w${text.slice(0, WORD_PREFIX_LENGTH)}`;
+  const hasOwnToken =
+    text.length === WORD_PREFIX_LENGTH.short || text.length >= WORD_PREFIX_LENGTH.long;
+  const wordQuery = hasOwnToken ? `w${text.slice(0, WORD_PREFIX_LENGTH.long)}` : `w${text}:*`;
   return isPrefixOnly ? wordQuery : requireAny([wordQuery, buildNameSubstringQuery(text)]);
 }
 
