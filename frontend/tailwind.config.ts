@@ -24,6 +24,9 @@ const colourVariablesPlugin = plugin(({ addBase }) => {
 export default {
   content: ['{app,components}/**/*.{ts,tsx}'],
   presets: [nativewindPreset],
+  // NativeWind throws in a development build on the web with `media`. The variables still follow
+  // the device, so no `dark:` class is needed.
+  darkMode: 'class',
   plugins: [colourVariablesPlugin],
   theme: {
     extend: {

@@ -7,3 +7,6 @@ export const FONT_FAMILIES = {
 
 /** The width of a screen's content on a tablet, in points. */
 export const CONTENT_MAX_WIDTH = 640;
+
+/** The room kept between a focused field and the keyboard, for its error or hint, in points. */
+export const FIELD_MESSAGE_HEIGHT = 48;

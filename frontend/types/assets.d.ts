@@ -1,4 +1,4 @@
-declare module '*.ttf' {
-  const assetId: number;
-  export default assetId;
+declare module '*.png' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
 }

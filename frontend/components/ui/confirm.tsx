@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { Button } from './button';
 import { GlobalSheet } from './sheet';
@@ -34,6 +34,8 @@ export function askToConfirm(options: ConfirmOptions): Promise<boolean> {
 
 export function ConfirmHost(): ReactNode {
   const { request, isOpen } = useConfirmStore();
+  useEffect(() => () => settleRequest(false), []);
+
   if (!request) return null;
   return (
     <GlobalSheet

@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { FIELD_MESSAGE_HEIGHT } from '@/lib/theme';
 import { Screen } from './screen';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
-
-/** Room under the focused field for its error or hint, in points. */
-const FIELD_MESSAGE_HEIGHT = 48;
 
 interface FormScreenProps extends ScreenHeaderProps {
   children: ReactNode;

@@ -1,5 +1,5 @@
 import { memo, useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { CONTENT_MAX_WIDTH } from '@/lib/theme';
 import { IconButton } from './icon-button';
+import { SheetBody } from './sheet-body';
 import { Text } from './text';
 import { Toast } from './toast';
 
@@ -128,13 +129,7 @@ export function SheetModal({
                     </View>
                   </View>
                 </GestureDetector>
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  alwaysBounceVertical={false}
-                  className="grow-0"
-                  contentContainerClassName="gap-4 px-4 pb-4 pt-1">
-                  {children}
-                </ScrollView>
+                <SheetBody>{children}</SheetBody>
                 {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
               </View>
             </Freeze>

@@ -2,7 +2,7 @@ import type { User } from '@ferngate/domain/schemas/account';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { navigationRef } from '@/app/navigation-ref';
 import type { RootStackParamList, TabParamList } from '@/app/navigation-types';
@@ -70,7 +70,8 @@ export function flushEffects() {
 }
 
 export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await flushEffects();
 }
 
 /** Renders the whole app on a stubbed API. */
