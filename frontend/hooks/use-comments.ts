@@ -5,12 +5,12 @@ import { flattenPages } from '@/lib/pages';
 import { getDataLayer } from '@/services/active-data-layer';
 import { getCommentsOptions } from '@/services/cache/comments-query';
 import { applyCommentChanges, type ShownComment } from '@/services/outbox/apply-changes';
-import { useSessionStore } from '@/store/session-store';
+import { getOwner, useSessionStore } from '@/store/session-store';
 
 /** An area's comments, newest first, with the member's pending ones. */
 export function useComments(areaId: string): ListSource<ShownComment> {
   const query = useInfiniteQuery(getCommentsOptions(getDataLayer(), areaId));
-  const author = useSessionStore((state) => state.user ?? state.expiredUser);
+  const author = useSessionStore(getOwner);
   const changes = usePendingChanges().filter((change) => change.areaId === areaId);
   return {
     items: applyCommentChanges(flattenPages(query.data), changes, author),

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { findRowIndex, getAutoScrollSpeed, type RowLayout } from '@/lib/drag-geometry';
+import { findRowIndex, getAutoScrollSpeed } from '@/lib/drag-geometry';
 
 export interface Drag<Item> {
   /** The list when the drag began. A refresh must not move rows under the finger. */
@@ -14,8 +14,8 @@ export interface Drag<Item> {
 
 /** What changes on every frame, and so is kept out of React state. */
 interface Motion {
-  row: RowLayout;
-  startOffset: number;
+  /** The row's distance from the top of the viewport when it was picked up. */
+  startTop: number;
   offset: number;
   translationY: number;
   toIndex: number;
@@ -31,7 +31,7 @@ export interface DragReorder<Item> {
   endDrag(isCompleted: boolean): void;
 }
 
-/** Drags a row of a FlashList that has no header, scrolling while it is held near an edge. */
+/** Drags a row of a FlashList, scrolling while it is held near an edge. */
 export function useDragReorder<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   items: Item[],
@@ -53,14 +53,15 @@ export function useDragReorder<Item>(
     if (!list || !activeRef.current) return;
     const { start, motion } = activeRef.current;
     const viewportHeight = list.getWindowSize().height;
-    const top = motion.row.y - motion.startOffset + motion.translationY;
-    const middle = top + motion.row.height / 2;
-    dragTop.set(Math.max(0, Math.min(viewportHeight - motion.row.height, top)));
+    const headerHeight = list.getFirstItemOffset();
+    const top = motion.startTop + motion.translationY;
+    const middle = top + start.rowHeight / 2;
+    dragTop.set(Math.max(0, Math.min(viewportHeight - start.rowHeight, top)));
 
     const speed = getAutoScrollSpeed(middle, viewportHeight);
     // A row that is picked up near an edge scrolls the list only once it moves towards that edge.
     if (speed * motion.translationY > 0 && elapsedMs > 0) {
-      const maxOffset = list.getChildContainerDimensions().height - viewportHeight;
+      const maxOffset = headerHeight + list.getChildContainerDimensions().height - viewportHeight;
       motion.offset = Math.max(0, Math.min(maxOffset, motion.offset + speed * elapsedMs));
       list.scrollToOffset({ offset: motion.offset, animated: false });
     }
@@ -68,7 +69,7 @@ export function useDragReorder<Item>(
     const rows = start.items.flatMap((_, index) => list.getLayout(index) ?? []);
     const toIndex = findRowIndex(
       rows,
-      motion.offset + Math.max(0, Math.min(viewportHeight, middle))
+      motion.offset - headerHeight + Math.max(0, Math.min(viewportHeight, middle))
     );
     if (toIndex === motion.toIndex) return;
     motion.toIndex = toIndex;
@@ -91,8 +92,7 @@ export function useDragReorder<Item>(
     const offset = list.getAbsoluteLastScrollOffset();
     const start = { items, fromIndex: index, toIndex: index, rowHeight: row.height };
     const motion = {
-      row: { ...row },
-      startOffset: offset,
+      startTop: list.getFirstItemOffset() + row.y - offset,
       offset,
       translationY: 0,
       toIndex: index,

@@ -10,5 +10,10 @@ export interface SessionState {
 
 export const VISITOR_STATE: SessionState = { user: null, expiredUser: null };
 
+/** The member whose private data is on the phone. */
+export function getOwner({ user, expiredUser }: SessionState): User | null {
+  return user ?? expiredUser;
+}
+
 /** Change it through services/session.ts. */
 export const useSessionStore = create<SessionState>(() => VISITOR_STATE);

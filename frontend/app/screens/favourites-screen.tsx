@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AdSlot } from '@/components/ads/ad-slot';
 import { FavouriteList } from '@/components/favourites/favourite-list';
 import { OfflineBanner } from '@/components/offline/offline-banner';
@@ -16,11 +16,12 @@ import { showToast } from '@/components/ui/toast';
 import { useFavourites } from '@/hooks/use-favourites';
 import { requireMember } from '@/services/require-member';
 import { shareGpx } from '@/services/share-gpx';
-import { useSessionStore } from '@/store/session-store';
+import { getOwner, useSessionStore } from '@/store/session-store';
 
 export function FavouritesScreen(): ReactNode {
   const navigation = useNavigation();
   const isSignedIn = useSessionStore((state) => state.user !== null);
+  const ownerId = useSessionStore((state) => getOwner(state)?.id);
   const { favourites, areas, isLoading, error, refetch } = useFavourites();
 
   // Picks up what the member changed on another device.
@@ -61,10 +62,10 @@ export function FavouritesScreen(): ReactNode {
     );
   }
 
-  return (
-    <Screen banner={<OfflineBanner />}>
-      <View className="min-h-[72px] flex-row items-center gap-3 px-4 pb-3 pt-4">
-        <Text variant="title" className="flex-1">
+  const header = (
+    <>
+      <View className="min-h-[72px] flex-row flex-wrap items-center justify-between gap-x-3 px-4 pb-3 pt-4">
+        <Text variant="title" className="shrink">
           Favourites
         </Text>
         {areas.length > 0 && (
@@ -72,11 +73,18 @@ export function FavouritesScreen(): ReactNode {
         )}
       </View>
       <OutboxNotice onPress={() => navigation.navigate('UnsentChanges')} />
-      {isSignedIn && favourites.length > 0 ? (
-        <FavouriteList favourites={favourites} />
-      ) : (
-        <ScrollView>{renderStatus()}</ScrollView>
-      )}
+    </>
+  );
+
+  // The key outlasts a 401, so a note being edited survives Sign-in, but not a change of account.
+  return (
+    <Screen banner={<OfflineBanner />}>
+      <FavouriteList
+        key={ownerId}
+        favourites={isSignedIn ? favourites : []}
+        header={header}
+        status={renderStatus()}
+      />
       <AdSlot />
     </Screen>
   );

@@ -6,8 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 
 /** Less than a scroll view needs, so that the handle wins the touch. */
 const ACTIVATION_DISTANCE = 5;
-/** Releasing a mouse after a drag also reports a press. */
-const PRESS_SUPPRESSION_MS = 300;
+const PRESS_SUPPRESSION_MS = 100;
 
 export interface DragCallbacks {
   onDragStart(): void;
@@ -29,16 +28,19 @@ export function DragHandle({
 }: DragHandleProps): ReactNode {
   // The handle itself moves when the list scrolls, so the drag is measured in the window.
   const startY = useSharedValue(0);
-  const dragEndedAt = useSharedValue(0);
+  const isDragging = useSharedValue(false);
   const pan = Gesture.Pan()
-    .withTestId(label)
     .runOnJS(true)
     .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onBegin((event) => startY.set(event.absoluteY))
-    .onStart(onDragStart)
+    .onStart(() => {
+      isDragging.set(true);
+      onDragStart();
+    })
     .onUpdate((event) => onDragMove(event.absoluteY - startY.get()))
     .onEnd((_, isCompleted) => {
-      dragEndedAt.set(Date.now());
+      // Releasing a mouse also reports a press, which must not open the menu.
+      setTimeout(() => isDragging.set(false), PRESS_SUPPRESSION_MS);
       onDragEnd(isCompleted);
     });
 
@@ -50,7 +52,7 @@ export function DragHandle({
           variant="plain"
           colour="muted-foreground"
           label={label}
-          onPress={() => Date.now() - dragEndedAt.get() > PRESS_SUPPRESSION_MS && onPress()}
+          onPress={() => !isDragging.get() && onPress()}
         />
       </View>
     </GestureDetector>

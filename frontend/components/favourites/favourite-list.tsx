@@ -22,7 +22,14 @@ interface NoteEdit {
   formKey: number;
 }
 
-export function FavouriteList({ favourites }: { favourites: ShownFavourite[] }): ReactNode {
+interface FavouriteListProps {
+  favourites: ShownFavourite[];
+  header: ReactNode;
+  /** Shown in place of an empty list. */
+  status: ReactNode;
+}
+
+export function FavouriteList({ favourites, header, status }: FavouriteListProps): ReactNode {
   const [menuFavourite, setMenuFavourite] = useState<ShownFavourite | null>(null);
   const [noteEdit, setNoteEdit] = useState<NoteEdit | null>(null);
   // Holds a dropped row in its new position while the move is being stored.
@@ -103,11 +110,12 @@ export function FavouriteList({ favourites }: { favourites: ShownFavourite[] }):
   return (
     <>
       <ReorderableList
-        testID="favourites-list"
         items={items}
         keyExtractor={({ areaId }) => areaId}
         // A recycled row keeps its handle, and with it a drag in progress, only within its type.
         getItemType={({ area }) => (area ? 'available' : 'unavailable')}
+        ListHeaderComponent={<>{header}</>}
+        ListEmptyComponent={<>{status}</>}
         renderRow={renderRow}
         onDrop={(drag) => moveRow(drag.items, drag.fromIndex, drag.toIndex)}
       />

@@ -44,9 +44,10 @@ export function NoteSheet({ favourite, visible, onClose }: NoteSheetProps): Reac
   return (
     <Sheet
       visible={visible}
-      title={favourite.area?.name ?? 'Note'}
+      title="Note"
       onClose={requestClose}
       footer={<Button label="Save note" loading={isSubmitting} onPress={submit} />}>
+      <Text variant="muted">{favourite.area?.name}</Text>
       <FormTextField
         control={control}
         name="note"

@@ -20,6 +20,7 @@ interface DataProviderProps {
 }
 
 function showRefusalToast(): void {
+  if (navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'UnsentChanges') return;
   showToast({
     message: 'A change couldn’t be sent',
     action: { label: 'Review', onPress: () => navigationRef.navigate('UnsentChanges') },

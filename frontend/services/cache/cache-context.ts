@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import type { FavouritesStorage } from '@/services/storage/favourites-storage';
 import type { PhoneStorage } from '@/services/storage/phone-storage';
-import type { SessionState } from '@/store/session-store';
+import { getOwner, type SessionState } from '@/store/session-store';
 import type { Api } from '@/types/api';
 
 export interface CacheContext {
@@ -16,12 +16,10 @@ export interface CacheContext {
   onAreaMerged(areaId: string, survivor: { id: string; name: string }): Promise<void>;
 }
 
-/** The member whose private data is on the phone. */
 export function getOwnerId({
   sessionStore,
 }: Pick<CacheContext, 'sessionStore'>): string | undefined {
-  const { user, expiredUser } = sessionStore.getState();
-  return (user ?? expiredUser)?.id;
+  return getOwner(sessionStore.getState())?.id;
 }
 
 /** The cache is optional: without an entry, the next read goes to the server. */
