@@ -68,7 +68,7 @@ function formatCoverage(coverage: EntranceCoverage | undefined): string[] {
   const { areaCount, withEntranceCount } = coverage;
   const percentage = Math.round((100 * withEntranceCount) / areaCount);
   return [
-    `With an entrance: ${withEntranceCount} of this source’s ${areaCount} areas (${percentage}%)`,
+    `With an entrance: ${percentage}% of this source’s areas (${withEntranceCount} of ${areaCount})`,
   ];
 }
 

@@ -10,7 +10,7 @@ const LAYER_ARGS = [
 ];
 
 /** Environment variables keep the password out of the process list. */
-function toLibpqEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
+export function toLibpqEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
   const { host, port, user, password, database } = parseDatabaseUrl(databaseUrl);
   const parameters = new URLSearchParams(databaseUrl.split('?')[1]);
   const variables = {

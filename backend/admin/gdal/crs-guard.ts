@@ -31,11 +31,11 @@ export async function assertGeoJsonCrsIsCode(filePath: string): Promise<void> {
     if (token === TokenType.LEFT_BRACE && (followsCrsKey || crsDepth > 0)) crsDepth += 1;
     if (token === TokenType.RIGHT_BRACE && crsDepth > 0) crsDepth -= 1;
     if (token !== TokenType.COLON)
-      followsCrsKey = typeof value === 'string' && CRS_KEY_PATTERN.test(value);
-    if (typeof value !== 'string' || crsDepth === 0) return;
-    if (!CRS_KEYWORD_PATTERN.test(value) && !CRS_NAME_PATTERN.test(value)) {
-      throw new Error(
-        `its "crs" has ${JSON.stringify(value)}, but must name a code such as EPSG:3006`
+      followsCrsKey = token === TokenType.STRING && CRS_KEY_PATTERN.test(String(value));
+    if (token !== TokenType.STRING || crsDepth === 0) return;
+    if (!CRS_KEYWORD_PATTERN.test(String(value)) && !CRS_NAME_PATTERN.test(String(value))) {
+      throw new CommandError(
+        `The "crs" of ${filePath} has ${JSON.stringify(value)}, but must name a code such as EPSG:3006.`
       );
     }
   };
@@ -43,6 +43,9 @@ export async function assertGeoJsonCrsIsCode(filePath: string): Promise<void> {
   try {
     for await (const chunk of createReadStream(filePath)) tokenizer.write(chunk);
   } catch (error) {
-    throw new CommandError(`Cannot read ${filePath} as UTF-8 GeoJSON: ${getErrorMessage(error)}.`);
+    if (error instanceof CommandError) throw error;
+    throw new CommandError(
+      `Cannot read ${filePath} as GeoJSON: it is damaged, not UTF-8 or in another format.\n${getErrorMessage(error)}`
+    );
   }
 }

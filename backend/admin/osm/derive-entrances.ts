@@ -8,8 +8,8 @@ import {
   writeStagedEntrances,
   type AreaEntrances,
 } from '../staging/entrance-writes';
-import { ENTRANCE_CANDIDATES_QUERY } from './entrance-candidates';
-import { selectEntrances, type EntranceCandidate } from './select-entrances';
+import { ENTRANCE_CANDIDATES_QUERY, type AreaCandidates } from './entrance-candidates';
+import { selectEntrances } from './select-entrances';
 
 const AREA_BATCH_SIZE = 200;
 
@@ -18,15 +18,11 @@ const AREA_BATCH_SIZE = 200;
 const IS_DERIVED_FOR_ITS_AREA = sql`starts_with(stored.source_id, stored.area_id::text)`;
 
 async function* readSelectedEntrances(tx: Transaction): AsyncGenerator<AreaEntrances[]> {
-  const batches = readBatches<AreaEntrances<EntranceCandidate>>(
-    tx,
-    ENTRANCE_CANDIDATES_QUERY,
-    AREA_BATCH_SIZE
-  );
+  const batches = readBatches<AreaCandidates>(tx, ENTRANCE_CANDIDATES_QUERY, AREA_BATCH_SIZE);
   for await (const batch of batches) {
     yield batch.map((area) => ({
       ...area,
-      entrances: selectEntrances(area.entrances).map((entrance) => ({
+      entrances: selectEntrances(area.entrances, area.diagonalM).map((entrance) => ({
         ...entrance,
         sourceId: `${area.areaId}/${entrance.elementId}`,
       })),

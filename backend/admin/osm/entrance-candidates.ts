@@ -1,6 +1,8 @@
 import { MAX_ENTRANCE_DISTANCE_M } from '@ferngate/domain/limits';
 import { sql } from 'drizzle-orm';
+import type { AreaEntrances } from '../staging/entrance-writes';
 import { toDistanceSql, toSearchBoxSql } from '../staging/sql-helpers';
+import type { EntranceCandidate } from './select-entrances';
 
 const MAX_PATH_DISTANCE_M = 30;
 const MAX_PARKING_DISTANCE_M = 200;
@@ -62,9 +64,14 @@ const CAR_PARKS_AND_STOPS = sql`
     and distance_m <= case role when 'parking' then ${MAX_PARKING_DISTANCE_M}::int else ${MAX_STOP_DISTANCE_M} end
     and ${toDistanceSql(sql`area.geometry`, sql`point`)} <= ${MAX_ENTRANCE_DISTANCE_M}`;
 
-/** Selects an `AreaEntrances<EntranceCandidate>` row for each staged area that has a candidate. */
+export interface AreaCandidates extends AreaEntrances<EntranceCandidate> {
+  diagonalM: number;
+}
+
+/** Selects an `AreaCandidates` row for each staged area that has a candidate. */
 export const ENTRANCE_CANDIDATES_QUERY = sql`
   select area_id as "areaId", entrances,
+    ST_Length(ST_BoundingDiagonal(area.geometry)::geography, false) as "diagonalM",
     json_build_object('lat', ST_Y(centroid), 'lon', ST_X(centroid)) as centre
   from staged_areas area, ST_Centroid(area.geometry) as centroid, lateral (
     with edges as (${EDGES}), gates as (${GATES}), crossings as (${CROSSINGS})

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import type { Tally } from '../report';
-import { skipStagedRows, toDistanceSql, toSearchBoxSql } from './sql-helpers';
+import { skipStagedRows, toDistanceSql, toSearchBoxSql, toSourceFilterSql } from './sql-helpers';
 
 const MAX_CENTROID_SHIFT_M = 100;
 const MIN_OVERLAP_OF_SMALLER = 0.5;
@@ -26,7 +26,6 @@ const HAS_SAME_POSITION = sql`(${CENTROID_SHIFT_M} <= ${MAX_CENTROID_SHIFT_M}
 /** Stricter than the same position: a pond in the middle of its park does not pass. */
 const HAS_SAME_EXTENT = sql`${OVERLAP} >= ${MIN_OVERLAP_OF_LARGER} * greatest(${SIZES})`;
 
-const HAS_SAME_ID = sql`stored.source_id = staged.source_id`;
 // `search_name` holds the folded name and then the alternate names, two spaces apart.
 const HAS_SAME_NAME = sql`
   split_part(btrim(staged.search_name), '  ', 1) = split_part(btrim(stored.search_name), '  ', 1)`;
@@ -37,15 +36,15 @@ const HAS_SIMILAR_NAME = sql`exists (
     or strpos(replace(staged_name, ' ', ''), replace(stored_name, ' ', '')) > 0
     or strpos(replace(stored_name, ' ', ''), replace(staged_name, ' ', '')) > 0)`;
 
-/** Pairs unmatched staged areas with the source's unmatched stored ones, nearest first. */
-async function matchAreas(tx: Transaction, source: AreaSource, condition: SQL): Promise<void> {
+/** Pairs unmatched staged areas with unmatched stored ones, nearest first. */
+async function matchAreas(tx: Transaction, condition: SQL): Promise<void> {
   await tx.execute(sql`
     update staged_areas set area_id = pair.id
     from (
       select distinct on (nearest.id) nearest.id, staged.position
       from staged_areas staged, lateral (
         select stored.id, ${CENTROID_SHIFT_M} as shift_m from areas stored
-        where ${condition} and stored.source = ${source.name}
+        where ${condition}
           and not exists (select from staged_areas taken where taken.area_id = stored.id)
         order by shift_m limit 1
       ) nearest
@@ -58,16 +57,18 @@ async function matchAreas(tx: Transaction, source: AreaSource, condition: SQL): 
 /** Sets `area_id` on each staged area that an earlier import of the same source stored. */
 export async function matchStoredAreas(tx: Transaction, source: AreaSource): Promise<void> {
   await tx.execute(sql`create index on staged_areas (area_id)`);
-  const hasSameNameAndPosition = sql`${IS_NEARBY} and ${HAS_SAME_NAME} and ${HAS_SAME_POSITION}`;
+  const hasSameId = sql`stored.source = ${source.name} and stored.source_id = staged.source_id`;
+  const hasSameNameAndPosition = sql`${IS_NEARBY} and ${toSourceFilterSql('stored', source.name)}
+    and ${HAS_SAME_NAME} and ${HAS_SAME_POSITION}`;
   const conditions = source.hasStableIds
-    ? [HAS_SAME_ID, hasSameNameAndPosition]
+    ? [hasSameId, hasSameNameAndPosition]
     : [
-        sql`${HAS_SAME_ID} and ${HAS_SAME_NAME}`,
+        sql`${hasSameId} and ${HAS_SAME_NAME}`,
         hasSameNameAndPosition,
-        sql`${HAS_SAME_ID} and ${HAS_SAME_EXTENT}`,
+        sql`${hasSameId} and ${HAS_SAME_EXTENT}`,
       ];
   for (const condition of conditions) {
-    await matchAreas(tx, source, condition);
+    await matchAreas(tx, condition);
     await tx.execute(sql`analyze staged_areas (area_id)`);
   }
 }

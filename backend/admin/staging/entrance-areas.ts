@@ -4,7 +4,13 @@ import type { Transaction } from '../../db/client';
 import type { Tally } from '../report';
 import { createBatchInserter, readBatches, type BatchInserter } from './batches';
 import type { AreaEntrances, ImportedEntrance } from './entrance-writes';
-import { skipStagedRows, toDistanceSql, toRowPointSql, toSearchBoxSql } from './sql-helpers';
+import {
+  skipStagedRows,
+  toDistanceSql,
+  toRowPointSql,
+  toSearchBoxSql,
+  toSourceFilterSql,
+} from './sql-helpers';
 
 const AREA_BATCH_SIZE = 1000;
 
@@ -40,13 +46,14 @@ export async function assignPointsToAreas(
 ): Promise<void> {
   const condition =
     joinBy === 'id'
-      ? sql`areas.source_id = area_source_id`
+      ? sql`areas.source = ${source} and areas.source_id = area_source_id`
       : sql`areas.geometry && ${toSearchBoxSql(POINT, MAX_ENTRANCE_DISTANCE_M)}
+          and ${toSourceFilterSql('areas', source)}
           and ${DISTANCE_TO_AREA_M} <= ${MAX_ENTRANCE_DISTANCE_M}`;
   // A point inside several areas is at distance 0 from each, and joins the smallest.
   await tx.execute(sql`
     update file_points set area_id = (
-      select coalesce(merged_into_id, id) from areas where source = ${source} and ${condition}
+      select coalesce(merged_into_id, id) from areas where ${condition}
       order by ${DISTANCE_TO_AREA_M}, ST_Area(geometry), id limit 1)`);
   await tx.execute(sql`analyze file_points`);
 

@@ -1,30 +1,15 @@
+import { getCompassPoint } from '@ferngate/domain/compass';
 import { TEXT_LIMITS } from '@ferngate/domain/limits';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import type { EntranceFields, EntranceKind } from '@ferngate/domain/schemas/entrance';
 import { truncateText } from '../clean-text';
 
-const DIRECTIONS = [
-  'North',
-  'North-east',
-  'East',
-  'South-east',
-  'South',
-  'South-west',
-  'West',
-  'North-west',
-];
 const KIND_NOUNS: Record<EntranceKind, string> = {
   footpath: 'path',
   parking: 'car park',
   transit: 'stop',
   gate: 'gate',
 };
-
-function getDirection(centre: LatLon, point: LatLon): string {
-  const eastOffset = (point.lon - centre.lon) * Math.cos((centre.lat * Math.PI) / 180);
-  const turns = Math.atan2(eastOffset, point.lat - centre.lat) / (2 * Math.PI);
-  return DIRECTIONS.at(Math.round(turns * DIRECTIONS.length)) ?? '';
-}
 
 function appendSuffix(label: string, suffix: string): string {
   return truncateText(label, TEXT_LIMITS.entranceLabel.max - suffix.length) + suffix;
@@ -48,7 +33,7 @@ export function labelEntrances<Entrance extends EntranceFields>(
   const usedLabels = new Set<string>();
 
   return entrances.map((entrance) => {
-    const direction = getDirection(centre, entrance);
+    const direction = getCompassPoint(centre, entrance);
     const directionSuffix =
       labelCounts.get(entrance.label) === 1 ? '' : ` (${direction.toLowerCase()})`;
     const baseLabel = entrance.label

@@ -16,6 +16,14 @@ export function toSearchBoxSql(geometry: SQL, distanceM: number): SQL {
   return sql`ST_Expand(${geometry}, ${degrees} / cosd(least(${latitude}, 89.9)), ${degrees})`;
 }
 
+/**
+ * Tests the source of the row `alias` in a way that no index serves. Until a new source is in the
+ * statistics, the planner would otherwise read all of its areas in place of the spatial index.
+ */
+export function toSourceFilterSql(alias: string, source: string): SQL {
+  return sql`${sql.identifier(alias)}.source is not distinct from ${source}`;
+}
+
 /** The position of the row `alias`, which has the columns `lat` and `lon`. */
 export function toRowPointSql(alias: string): SQL {
   const row = sql.identifier(alias);
