@@ -18,8 +18,9 @@ export interface DevAddresses {
   /** What a sign-in link opens: Expo Go with `--lan`, and otherwise `webUrl`. */
   appUrl: string;
   corsOrigins: string[];
-  /** Set only with `--lan`. */
+  /** Both are set only with `--lan`. */
   lanAddress?: string;
+  expoGoUrl?: string;
 }
 
 /** Returns `preferredPort` if it is free, and otherwise a port that the system picks. */
@@ -49,14 +50,16 @@ export async function chooseAddresses({ lan }: { lan: boolean }): Promise<DevAdd
   const apiPort = await findFreePort(PREFERRED_API_PORT, apiHost);
   const appPort = await findFreePort(PREFERRED_APP_PORT, 'localhost');
   const webUrl = `http://localhost:${appPort}`;
+  const expoGoUrl = lanAddress && `exp://${lanAddress}:${appPort}`;
   return {
     apiHost,
     apiPort,
     apiUrl: `http://${apiHost}:${apiPort}`,
     appPort,
     webUrl,
-    appUrl: lanAddress ? `exp://${lanAddress}:${appPort}/--` : webUrl,
+    appUrl: expoGoUrl ? `${expoGoUrl}/--` : webUrl,
     corsOrigins: [webUrl, `http://${apiHost}:${appPort}`],
     lanAddress,
+    expoGoUrl,
   };
 }

@@ -1,3 +1,4 @@
+import { renderUnicodeCompact } from 'uqr';
 import { TEST_LOGINS, TEST_PASSWORD } from './test-logins';
 
 const LABEL_WIDTH = 12;
@@ -19,6 +20,10 @@ export function printStartSummary(heading: string, details: Record<string, strin
   console.log(
     '\nNo mail is sent: sign-in links and codes are printed here. Ctrl-C stops everything.\n'
   );
+}
+
+export function printPhoneLink(url: string): void {
+  console.log(`${renderUnicodeCompact(url)}\nScan this to open ${url} in Expo Go.\n`);
 }
 
 export function printMail({ to, link, code }: { to: string; link: string; code: string }): void {

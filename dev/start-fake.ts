@@ -5,7 +5,7 @@ import { chooseAddresses } from './addresses';
 import { runDevApp } from './expo';
 import { createFakeApi } from './fake-api/app';
 import { loadSample } from './fake-api/sample';
-import { printMail, printStartSummary } from './output';
+import { printMail, printPhoneLink, printStartSummary } from './output';
 import { DEV_SAMPLE } from './sample/generate';
 import { TOWNS } from './sample/towns';
 import { serveApp } from './serve';
@@ -36,6 +36,8 @@ async function runFakeStack(options: { lan: boolean }): Promise<void> {
       'Fault off': `curl -X DELETE ${addresses.apiUrl}/dev/fault`,
     }
   );
+  if (addresses.expoGoUrl) printPhoneLink(addresses.expoGoUrl);
+
   process.exitCode = await runDevApp(addresses);
   await server.close();
 }

@@ -7,7 +7,7 @@ import { createExtractDataSource, SAMPLE_DATA_SOURCE } from './data-sources';
 import { ensureFilledDatabase } from './database';
 import { runDevApp } from './expo';
 import { startMailCatcher } from './mail-catcher';
-import { printMail, printStartSummary } from './output';
+import { printMail, printPhoneLink, printStartSummary } from './output';
 import { checkPostgresSetup } from './postgres';
 import { exitWithError } from './setup-error';
 import { ensureTestLogins } from './test-logins';
@@ -41,6 +41,8 @@ async function runDevStack(
     'Site, API': addresses.apiUrl,
     Database: source.databaseName,
   });
+  if (addresses.expoGoUrl) printPhoneLink(addresses.expoGoUrl);
+
   process.exitCode = await runDevApp(addresses);
   await server.close();
   await mailCatcher.close();

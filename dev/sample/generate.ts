@@ -1,3 +1,4 @@
+import { getCompassPoint } from '@ferngate/domain/compass';
 import {
   VISIT_FACTS,
   type AreaDetails,
@@ -61,16 +62,6 @@ const ENTRANCE_NOUNS: Record<EntranceKind, string> = {
   transit: 'bus stop',
 };
 const ENTRANCE_COUNTS = [1, 1, 2, 2, 2, 3, 3, 4, 5];
-const COMPASS_POINTS = [
-  'North',
-  'North-east',
-  'East',
-  'South-east',
-  'South',
-  'South-west',
-  'West',
-  'North-west',
-];
 const FIRST_TIME_MS = Date.UTC(2024, 0, 1);
 const LAST_TIME_MS = Date.UTC(2026, 0, 1);
 
@@ -95,12 +86,6 @@ export interface SampleArea extends AreaDetails {
   entrances: EntranceCreate[];
   reviews: SampleReview[];
   createdAt: string;
-}
-
-function getCompassPoint(centre: LatLon, point: LatLon): string | undefined {
-  const eastOffset = (point.lon - centre.lon) * Math.cos((centre.lat * Math.PI) / 180);
-  const turns = Math.atan2(eastOffset, point.lat - centre.lat) / (2 * Math.PI);
-  return COMPASS_POINTS.at(Math.round(turns * COMPASS_POINTS.length));
 }
 
 /** Spreads the entrances evenly over the vertices of `ring`. A few areas get none. */

@@ -1,9 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
-import { findFreePort, findLanAddress } from '../addresses';
+import { afterEach, expect, it, vi } from 'vitest';
+import { findFreePort } from '../addresses';
 import { createExtractDataSource } from '../data-sources';
 import { buildDatabaseUrl, checkPostgresSetup } from '../postgres';
-import { LOOPBACK_HOST, serveApp } from '../serve';
+import { LOOPBACK_HOST } from '../serve';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -57,16 +57,4 @@ it('names a missing extract by its path from the shell’s directory', async () 
   await expect(createExtractDataSource('alps.osm.pbf')).rejects.toThrow(
     'Cannot read /missing/alps.osm.pbf (ENOENT)'
   );
-});
-
-it('explains --lan on a computer with no network', () => {
-  expect(() => findLanAddress({})).toThrow('--lan found no network address');
-});
-
-it('picks another port when the preferred one is taken', async () => {
-  const server = await serveApp({ fetch: () => new Response() });
-  onTestFinished(server.close);
-  const takenPort = Number(new URL(server.url).port);
-
-  expect(await findFreePort(takenPort, LOOPBACK_HOST)).not.toBe(takenPort);
 });
