@@ -15,6 +15,8 @@ import { runAsMember } from '@/services/require-member';
 import { useDependencies } from './use-dependencies';
 import { CASE_LISTS_KEY } from './use-moderation';
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 interface CaseActionRequest extends Target {
   action: CaseAction;
 }
@@ -60,7 +62,9 @@ export function useCaseAction(): CaseActionMutation {
 
   async function applyAction(request: CaseActionRequest): Promise<void> {
     const { action, ...target } = request;
-    await api.applyCaseAction(action, target);
+    // The next case moves under the finger, so this one stays until a double tap would be over.
+    const doubleTapTimeout = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+    await Promise.all([api.applyCaseAction(action, target), doubleTapTimeout]);
     removeCachedCase(queryClient, target.targetId);
     if (target.targetType === 'area') void refreshArea(target.targetId);
     else void queryClient.invalidateQueries({ queryKey: queryKeys.allComments });

@@ -35,7 +35,7 @@ export function MergeAreasScreen({ route }: RootScreenProps<'MergeAreas'>): Reac
 
   if (choice) return <MergePreview {...choice} onBack={() => setChoice(null)} />;
   return (
-    <MemberScreen title="Merge areas" trailing={<Text variant="muted">1 of 2 · Duplicate</Text>}>
+    <MemberScreen title="Merge areas" trailing={<Text variant="muted">1 of 2</Text>}>
       {renderCandidates()}
     </MemberScreen>
   );

@@ -19,12 +19,17 @@ export function ModerationQueueScreen({
   const total = query.data?.pages.at(-1)?.total ?? 0;
 
   return (
-    <MemberScreen
-      title="Moderation queue"
-      trailing={total > 0 && <Text variant="muted">{formatCount(total, 'case')}</Text>}>
+    <MemberScreen title="Moderation queue">
       <PagedList
         query={query}
         keyExtractor={(item) => item.targetId}
+        header={
+          total > 0 && (
+            <Text variant="muted" className="px-4 pb-3">
+              {formatCount(total, 'case')}, oldest first
+            </Text>
+          )
+        }
         renderItem={({ item }) => (
           <CaseCard moderationCase={item}>
             <CaseActionButton

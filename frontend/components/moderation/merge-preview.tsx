@@ -60,7 +60,7 @@ export function MergePreview({ reportedArea, candidate, onBack }: MergePreviewPr
     <FormScreen
       title="Merge areas"
       onBack={onBack}
-      trailing={<Text variant="muted">2 of 2 · Preview</Text>}
+      trailing={<Text variant="muted">2 of 2</Text>}
       footer={
         <>
           {merge.isError && <ErrorText message={getErrorMessage(merge.error)} />}

@@ -29,10 +29,10 @@ export function RatingsSection({ area, isRatingPending = false }: RatingsSection
           Ratings
         </Text>
         {area.status === 'active' && (
-          <>
+          <View className="flex-row gap-3">
             <Button variant="link" label="Rate" onPress={() => void openSheet('rate')} />
             <Button variant="link" label="Comment" onPress={() => void openSheet('comment')} />
-          </>
+          </View>
         )}
       </View>
       <Card className="gap-2">
