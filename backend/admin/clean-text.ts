@@ -1,6 +1,8 @@
+import { stripVTControlCharacters } from 'node:util';
+
 /** Replaces control characters and runs of white space with one space. */
 export function cleanText(text: string | undefined): string {
-  return (text ?? '')
+  return stripVTControlCharacters(text ?? '')
     .replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ')
     .trim()
     .normalize();

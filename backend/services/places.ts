@@ -54,6 +54,7 @@ const SEARCH_SQL = `
       offset 0
     ) candidates
     where cardinality(${TYPO_VARIANTS}) > 0 and not exists (select from exact_matches)
+      and (select count(*) from prefix_matches) < ${MAX_PLACE_RESULTS}
       and key like any(${TYPO_VARIANTS}) and locality like all(${LOCALITY_PATTERNS})
   ),
   best_matches as (

@@ -23,9 +23,10 @@ interface GeoJsonFeature {
   geometry: Geometry | null;
 }
 
-function parseFeature(line: string): Feature {
+function parseFeature(line: string, featureIdField: string | undefined): Feature {
   const { id, properties, geometry } = JSON.parse(line) as GeoJsonFeature;
-  const feature: Feature = { properties: id === undefined ? {} : { id: String(id) }, geometry };
+  const feature: Feature = { properties: {}, geometry };
+  if (featureIdField && id !== undefined) feature.properties[featureIdField] = String(id);
   for (const [field, value] of Object.entries(properties)) {
     if (value !== null)
       feature.properties[field] = typeof value === 'string' ? value : JSON.stringify(value);
@@ -35,7 +36,8 @@ function parseFeature(line: string): Feature {
 
 /** Streams features through ogr2ogr. `args` holds the dataset, its layers and any options. */
 export async function* readFeatures(
-  command: Omit<GdalCommand, 'program'>
+  command: Omit<GdalCommand, 'program'>,
+  featureIdField?: string
 ): AsyncGenerator<Feature> {
   const lines = streamGdalOutput({
     ...command,
@@ -44,7 +46,7 @@ export async function* readFeatures(
     drivers: [...command.drivers, 'GeoJSONSeq'],
   });
   try {
-    for await (const line of lines) yield parseFeature(line);
+    for await (const line of lines) yield parseFeature(line, featureIdField);
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
     throw new CommandError(`${command.failureMessage}\nogr2ogr wrote an incomplete feature.`);

@@ -16,6 +16,8 @@ export interface Layer {
   featureCount: number;
   hasCrs: boolean;
   fields: string[];
+  /** The one of `fields` that GDAL treats as the feature id, and not as an attribute. */
+  featureIdField?: string;
 }
 
 const FIELD_PATTERN = /^(.+): \w+(?:\(\w+\))? \(\d+\.\d+\)/gm;
@@ -44,21 +46,22 @@ async function listDatasets(filePath: string, format: InputFormat): Promise<stri
 }
 
 /** Parses one layer of the `ogrinfo` summary, which has no JSON form before GDAL 3.7. */
-function parseLayer(dataset: string, summary: string): Layer {
+function parseLayer(dataset: string, summary: string, format: InputFormat): Layer {
+  const attributes = Array.from(summary.matchAll(FIELD_PATTERN)).flatMap(
+    ([, field]) => field ?? []
+  );
+  const mayHaveNumericIds =
+    format.name === 'GeoJSON' && !attributes.some((field) => /^id$/i.test(field));
+  const featureIdField = mayHaveNumericIds ? 'id' : /^FID Column = (.+)$/m.exec(summary)?.[1];
   return {
     dataset,
     name: summary.slice(0, summary.indexOf('\n')),
     geometryType: /^Geometry(?: \(.*\))?: (.+)$/m.exec(summary)?.[1] ?? 'None',
     featureCount: Number(/^Feature Count: (\d+)$/m.exec(summary)?.[1] ?? 0),
     hasCrs: /^Data axis to CRS axis mapping/m.test(summary) && !/CRS\["Undefined /.test(summary),
-    fields: Array.from(summary.matchAll(FIELD_PATTERN)).flatMap(([, field]) => field ?? []),
+    fields: featureIdField ? [...new Set([...attributes, featureIdField])] : attributes,
+    featureIdField,
   };
-}
-
-/** `ogrinfo` does not list a numeric feature id, which `readFeatures` returns as the field `id`. */
-function addFeatureIdField(layer: Layer): Layer {
-  const hasIdField = layer.fields.some((field) => field.toLowerCase() === 'id');
-  return hasIdField ? layer : { ...layer, fields: [...layer.fields, 'id'] };
 }
 
 export async function listLayers(filePath: string, format: InputFormat): Promise<Layer[]> {
@@ -81,7 +84,7 @@ export async function listLayers(filePath: string, format: InputFormat): Promise
     });
     assertSelfContainedCrs(output.replaceAll(dataset, ''), filePath);
     const summaries = output.split(/^Layer name: /m).slice(1);
-    layers.push(...summaries.map((summary) => parseLayer(dataset, summary)));
+    layers.push(...summaries.map((summary) => parseLayer(dataset, summary, format)));
   }
-  return format.name === 'GeoJSON' ? layers.map(addFeatureIdField) : layers;
+  return layers;
 }

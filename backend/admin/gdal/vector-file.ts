@@ -1,7 +1,8 @@
 import { CommandError } from '../command-error';
-import { checkInputFile, readBytes } from '../input-file';
+import { checkInputFile } from '../input-file';
 import { READ_PROGRESS, type ImportOptions } from '../run-import';
-import { chooseField, chooseLayer, choosePointColumns } from './choices';
+import { chooseLayer, choosePointColumns } from './choices';
+import { assertNoNulBytes, checkCsvRows } from './csv-checks';
 import { readFeatures, type Feature } from './features';
 import { getInputFormat, toOpenOptionArgs, type InputFormat } from './formats';
 import { listLayers, type Layer } from './layers';
@@ -38,40 +39,11 @@ function buildSourceArgs(format: InputFormat, layer: Layer, options: VectorFileO
     ...toOpenOptionArgs([...format.openOptions, ...columnOptions]),
     ...(crs ? ['-s_srs', crs] : []),
     ...['-t_srs', 'EPSG:4326'],
+    ...(format.name === 'GeoPackage' ? ['-preserve_fid'] : []),
     ...(options.where ? ['-where', options.where] : []),
     layer.dataset,
     layer.name,
   ];
-}
-
-/** Drops empty rows, and throws on the damage that GDAL's CSV driver accepts. */
-async function* checkCsvRows(
-  rows: AsyncIterable<Feature>,
-  layer: Layer,
-  filePath: string
-): AsyncGenerator<Feature> {
-  const wktField = chooseField(layer, undefined, /^(wkt|geometry|geom|the_geom)$/i);
-  let lastRow: Feature | undefined;
-  let rowNumber = 1;
-  for await (const row of rows) {
-    rowNumber += 1;
-    const wkt = wktField && row.properties[wktField]?.trim();
-    if (wkt && !row.geometry) {
-      throw new CommandError(
-        `Row ${rowNumber} of ${filePath} has truncated or invalid WKT: ${wkt.slice(0, 40)}`
-      );
-    }
-    lastRow = Object.values(row.properties).some((value) => value?.trim()) ? row : undefined;
-    if (lastRow) yield lastRow;
-  }
-
-  const lastByte = await readBytes(filePath, (await checkInputFile(filePath)) - 1, 1);
-  const lastField = layer.fields.at(-1) ?? '';
-  if (lastRow && !(lastField in lastRow.properties) && !/[\r\n]/.test(lastByte.toString())) {
-    throw new CommandError(
-      `${filePath} is truncated: row ${rowNumber} ends before the column "${lastField}".`
-    );
-  }
 }
 
 async function* trackProgress(
@@ -103,6 +75,7 @@ export async function openVectorFile(
   options.onProgress?.('Inspecting the file', 0);
   await checkInputFile(filePath);
   const format = getInputFormat(filePath);
+  if (format.name === 'CSV') await assertNoNulBytes(filePath);
   const layers = await listLayers(filePath, format);
   const layer = chooseLayer(
     format.name === 'GPX'
@@ -111,12 +84,15 @@ export async function openVectorFile(
     options.layer
   );
 
-  const features = readFeatures({
-    args: buildSourceArgs(format, layer, options),
-    drivers: format.drivers,
-    filePath,
-    failureMessage: `Cannot read the features of ${filePath}.`,
-  });
+  const features = readFeatures(
+    {
+      args: buildSourceArgs(format, layer, options),
+      drivers: format.drivers,
+      filePath,
+      failureMessage: `Cannot read the features of ${filePath}.`,
+    },
+    layer.featureIdField
+  );
   const checkedFeatures =
     format.name === 'CSV' ? checkCsvRows(features, layer, filePath) : features;
   return { format, layer, features: trackProgress(checkedFeatures, layer, options) };

@@ -58,15 +58,13 @@ async function matchAreas(tx: Transaction, condition: SQL): Promise<void> {
 export async function matchStoredAreas(tx: Transaction, source: AreaSource): Promise<void> {
   await tx.execute(sql`create index on staged_areas (area_id)`);
   const hasSameId = sql`stored.source = ${source.name} and stored.source_id = staged.source_id`;
-  const hasSameNameAndPosition = sql`${IS_NEARBY} and ${toSourceFilterSql('stored', source.name)}
-    and ${HAS_SAME_NAME} and ${HAS_SAME_POSITION}`;
-  const conditions = source.hasStableIds
-    ? [hasSameId, hasSameNameAndPosition]
-    : [
-        sql`${hasSameId} and ${HAS_SAME_NAME}`,
-        hasSameNameAndPosition,
-        sql`${hasSameId} and ${HAS_SAME_EXTENT}`,
-      ];
+  const isNearbyInSource = sql`${IS_NEARBY} and ${toSourceFilterSql('stored', source.name)}`;
+  const conditions = [
+    source.hasStableIds ? hasSameId : sql`${hasSameId} and ${HAS_SAME_NAME}`,
+    sql`${isNearbyInSource} and ${HAS_SAME_NAME} and ${HAS_SAME_POSITION}`,
+    sql`${isNearbyInSource} and stored.type = staged.type
+      and (${hasSameId} or ${HAS_SIMILAR_NAME}) and ${HAS_SAME_EXTENT}`,
+  ];
   for (const condition of conditions) {
     await matchAreas(tx, condition);
     await tx.execute(sql`analyze staged_areas (area_id)`);

@@ -120,7 +120,7 @@ export async function createAreaStager(tx: Transaction, tally: Tally): Promise<A
   return {
     async add(area) {
       const skipReason = findSkipReason(area);
-      if (skipReason) return recordSkip(tally, skipReason, area.name);
+      if (skipReason) return recordSkip(tally, skipReason, area.name || (area.sourceId ?? ''));
       stagedCount += 1;
       await inserter.add(toStagedRow(area));
     },

@@ -123,6 +123,7 @@ describe.skipIf(!HAS_GDAL)('import-entrances spellings', () => {
   test.each([
     ['title.csv', /Remove any title row/, 'Park gates\nname,lat,lon\nTor,47.14,9.52\n'],
     ['latin1.csv', /not UTF-8/, Buffer.from('name,lat,lon\nTör,47.14,9.52\n', 'latin1')],
+    ['nul.csv', /NUL bytes/, 'name,lat,lon\nTor\0,47.14,9.52\n'],
     ['minutes.csv', /record 1 for field lat/, 'name,lat,lon\nTor,47°08.4,9.52\n'],
     ['cut.csv', /truncated: row 3/, 'name,lat,lon\nTor,47.14,9.52\nLodge,47.1'],
     ['grid.csv', /--crs/, 'name,x,y\nTor,539000,5221000\n'],

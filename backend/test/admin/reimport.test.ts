@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { createSquare, DEFAULT_CENTRE, insertArea, type AreaFixture } from '../support/fixtures';
-import { HAS_GDAL } from '../support/import-files';
+import { buildGeoJson, HAS_GDAL } from '../support/import-files';
 import { createImportHarness, offsetCentre } from '../support/import-harness';
 
-const { db, importAreaFeatures, listAreas } = await createImportHarness();
+const { db, files, importAreaFile, importAreaFeatures, listAreas } = await createImportHarness();
 
 const PARK = { name: 'Abisko', geometry: createSquare(offsetCentre(20, 0)) };
 const DISTANT_OUTLINE = createSquare(offsetCentre(5000, 0));
@@ -45,6 +45,24 @@ describe.skipIf(!HAS_GDAL)('importing a source again', () => {
     const { id } = await insertImportedArea();
     await importAreaFeatures([{ ...PARK, code }], { idField: 'code' });
     expect(await listAreas()).toMatchObject([{ id, type: 'park' }]);
+  });
+
+  test('matches a respelt name on the same outline', async () => {
+    const { id } = await insertImportedArea({ name: 'Abisko nationalpark', type: 'park' });
+    await importAreaFeatures([PARK]);
+    expect(await listAreas()).toMatchObject([{ id, name: 'Abisko' }]);
+  });
+
+  test('takes the primary key of a GeoPackage as an id field', async () => {
+    const { id } = await insertImportedArea({ sourceId: '7' });
+    const geoJsonPath = files.writeFile(
+      'keyed.geojson',
+      buildGeoJson([{ ...PARK, code: 7, name: 'New Name' }])
+    );
+    await importAreaFile(files.convertFile(geoJsonPath, 'keyed.gpkg', '-lco', 'FID=code'), {
+      idField: 'code',
+    });
+    expect(await listAreas()).toMatchObject([{ id, name: 'New Name' }]);
   });
 
   test('does not swap areas when a field named id only numbers the rows', async () => {

@@ -1,0 +1,31 @@
+import { buildGpx } from '@ferngate/domain/gpx';
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { shareGpx } from '@/services/share-gpx';
+import { createArea } from './support/fixtures';
+
+const mockWrite = jest.fn();
+
+jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function File(directory: string, fileName: string) {
+    return { uri: `${directory}/${fileName}`, create: jest.fn(), write: mockWrite };
+  },
+}));
+
+test('writes the GPX to the cache and opens the share sheet on it', async () => {
+  jest.mocked(isAvailableAsync).mockResolvedValue(true);
+  const areas = [createArea()];
+  await shareGpx(areas, 'My favourites');
+  expect(mockWrite).toHaveBeenCalledWith(buildGpx(areas));
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/My-favourites.gpx', {
+    mimeType: 'application/gpx+xml',
+    UTI: 'com.topografix.gpx',
+    dialogTitle: 'My favourites',
+  });
+});
+
+test('rejects on a device that cannot share files', async () => {
+  jest.mocked(isAvailableAsync).mockResolvedValue(false);
+  await expect(shareGpx([createArea()], 'Oak Wood')).rejects.toThrow('unavailable');
+});
