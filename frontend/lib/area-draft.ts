@@ -1,3 +1,4 @@
+import { createPolygon } from '@ferngate/domain/geometry';
 import { listVertices } from '@ferngate/domain/outline-rules';
 import {
   areaCreateSchema,
@@ -67,7 +68,7 @@ export function includeNewEntrances(draft: AreaDraft, area: Area): AreaDraft {
 
 function toOutlineInput(outline: OutlineDraft): Pick<AreaCreate, 'geometry' | 'circle'> {
   const circle = getDraftCircle(outline);
-  return circle ? { circle } : { geometry: getDraftPolygon(outline) };
+  return circle ? { circle } : { geometry: createPolygon(listVertices(getDraftPolygon(outline))) };
 }
 
 export function toAreaCreate({ outline, entrances, details }: DraftContent): AreaCreate {

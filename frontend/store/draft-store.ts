@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { onPrivateDataCleared } from '@/services/session';
 import { createPersistStorage } from '@/services/storage/persist-storage';
 import { areaDraftSchema, type AreaDraft } from '@/types/area-draft';
 
@@ -33,5 +32,3 @@ export function countDrafts(): number {
 export function clearDrafts(): void {
   useDraftStore.setState({ drafts: {} });
 }
-
-onPrivateDataCleared(clearDrafts);

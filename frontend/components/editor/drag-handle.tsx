@@ -7,6 +7,7 @@ import {
   GestureDetector,
   type PanGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { normalisePoint } from '@/lib/outline-draft';
 
 const HANDLE_SIZE = 44;
@@ -35,8 +36,8 @@ export function DragHandle({
   children,
 }: DragHandleProps): ReactNode {
   const [draggedPoint, setDraggedPoint] = useState<Point | null>(null);
-  // The handle follows the pointer, so a drag ends on it and would also count as a press.
-  const [hasDragged, setHasDragged] = useState(false);
+  // A drag ends on the handle, and so does the tap that created it. Neither is a press.
+  const isPressStarted = useSharedValue(false);
   const origin = projection.project(position);
   const { width, height } = projection.size;
   if (origin.x < 0 || origin.y < 0 || origin.x > width || origin.y > height) return null;
@@ -52,7 +53,7 @@ export function DragHandle({
     .withTestId(`Drag ${label}`)
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE)
-    .onStart(() => setHasDragged(true))
+    .onStart(() => isPressStarted.set(false))
     .onUpdate((event) => {
       const point = getDraggedPoint(event);
       setDraggedPoint(point);
@@ -77,8 +78,10 @@ export function DragHandle({
         <Pressable
           role={onPress ? 'button' : 'img'}
           aria-label={label}
-          onPressIn={() => setHasDragged(false)}
-          onPress={hasDragged ? undefined : onPress}
+          onPressIn={() => isPressStarted.set(true)}
+          onPress={() => isPressStarted.get() && onPress?.()}
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={onPress}
           className="flex-1 items-center justify-center rounded-full active:bg-primary/20">
           {children}
         </Pressable>

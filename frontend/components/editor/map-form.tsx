@@ -2,7 +2,7 @@ import type { Projection } from '@ferngate/domain/projection';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import type { Bbox } from '@ferngate/domain/schemas/geometry';
 import { selectionAsync } from 'expo-haptics';
-import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { MapSurface, type MapSurfaceHandle } from '@/components/map/map-surface';
 import { ErrorText } from '@/components/ui/error-text';
@@ -70,9 +70,10 @@ export function MapForm({
   const { height } = useWindowDimensions();
   useAnnouncement(summary);
 
-  // A position can take 10 s, and an `onPick` from before then would undo the changes made since.
+  // A slow location fix, or a quick second tap, must not call the `onPick` of an earlier render,
+  // which would undo the changes made since.
   const latestOnPick = useRef<typeof onPick | null>(null);
-  useEffect(() => {
+  useLayoutEffect(() => {
     latestOnPick.current = onPick;
     return () => {
       latestOnPick.current = null;
@@ -87,7 +88,7 @@ export function MapForm({
 
   function handleMapPress(position: LatLon): void {
     void selectionAsync();
-    onPick(normalisePoint(position));
+    latestOnPick.current?.(normalisePoint(position));
   }
 
   const footer = (
