@@ -1,6 +1,6 @@
 import { userSchema, type Session, type User } from '@ferngate/domain/schemas/account';
 import pLimit from 'p-limit';
-import { getOwnerId, ignoreCacheError, type CacheContext } from '@/services/cache/cache-context';
+import { getOwnerId, type CacheContext } from '@/services/cache/cache-context';
 import { getOutboxPrefix } from '@/services/outbox/entry-store';
 import type { Outbox } from '@/services/outbox/outbox';
 import { VISITOR_STATE } from '@/store/session-store';
@@ -25,6 +25,8 @@ export interface SessionManager {
   expire(): void;
   /** Removes the token and everything private, the member's unsent changes included. */
   end(): Promise<void>;
+  /** Also revokes the token, without waiting for the server. Offline, it expires unused. */
+  signOut(): Promise<void>;
 }
 
 export function createSessionManager(dependencies: SessionDependencies): SessionManager {
@@ -55,7 +57,7 @@ export function createSessionManager(dependencies: SessionDependencies): Session
   /** For a token whose stored user is missing or damaged. */
   async function recoverUser(token: string): Promise<User | undefined> {
     api.setToken(token);
-    const user = await api.getAccount().catch(ignoreCacheError);
+    const user = await api.getAccount().catch(() => undefined);
     api.setToken(null);
     if (user) await storage.write([USER_KEY, user]).catch(onStorageError);
     return user;
@@ -105,9 +107,14 @@ export function createSessionManager(dependencies: SessionDependencies): Session
     end: () => runExclusively(endSession),
     updateUser,
 
+    signOut() {
+      api.signOut().catch(() => undefined);
+      return runExclusively(endSession);
+    },
+
     async refreshUser() {
       const { user } = sessionStore.getState();
-      const fetchedUser = user && (await api.getAccount().catch(ignoreCacheError));
+      const fetchedUser = user && (await api.getAccount().catch(() => undefined));
       if (fetchedUser && sessionStore.getState().user === user) updateUser(fetchedUser);
     },
 

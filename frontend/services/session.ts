@@ -24,7 +24,7 @@ export function endSession(): Promise<void> {
 
 /** Warns of unsent changes and drafts first. Resolves with false if the member stays signed in. */
 export async function signOut(): Promise<boolean> {
-  const { api, outbox } = getDataLayer();
+  const { outbox, session } = getDataLayer();
   const counts = {
     'unsent change': outbox.state.getState().entries.length,
     'area draft': countDrafts(),
@@ -43,8 +43,6 @@ export async function signOut(): Promise<boolean> {
     }));
   if (!isConfirmed) return false;
 
-  // Signing out must work offline. A token that the server never hears about expires unused.
-  api.signOut().catch(() => undefined);
-  await endSession();
+  await session.signOut();
   return true;
 }

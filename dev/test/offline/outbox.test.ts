@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { MAX_WAIT_MS } from '@/services/outbox/outbox';
+import { MAX_WAIT_MS } from '@/services/outbox/scheduling';
 import {
   advanceClock,
   advanceUntil,
@@ -211,6 +211,19 @@ describe('in replay', () => {
     await advanceClock(MINUTE_MS);
 
     expect(member.favourites.get(wood.id)?.removed).toBe(true);
+  });
+
+  test('a slow request that a kill interrupted does not outrank the next change', async () => {
+    const { phone, wood, member } = await createOfflineScenario();
+    await phone.submit(buildRating(wood, 4));
+    await phone.submit(buildRating(wood, 2));
+    phone.network.failOnce('PUT', { requestDelayMs: 8 * SECOND_MS });
+    await phone.setConnected(true);
+
+    await phone.killAndRelaunch();
+    await advanceClock(MINUTE_MS);
+
+    expect(member.ratings.get(wood.id)?.stars).toBe(2);
   });
 
   test('the later rating wins although the clock was set back between the two', async () => {

@@ -43,6 +43,8 @@ export const outboxEntrySchema = z.object({
   change: changeSchema,
   /** By the phone's clock, in milliseconds. Only its distance from now is sent. */
   actedAt: z.number(),
+  /** When the request that is in flight began. After a kill it is still set. */
+  sentAt: z.number().optional(),
   /** The server's reason for refusing the change, or null while it is pending. */
   refusal: z.string().nullable(),
 });

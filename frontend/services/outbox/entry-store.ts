@@ -13,6 +13,8 @@ export interface EntryStore {
   append(userId: string, change: Change): Promise<OutboxEntry>;
   /** Stores the entries that `getUpdates` returns in place of their former versions. */
   update(getUpdates: (entries: OutboxEntry[]) => OutboxEntry[]): Promise<void>;
+  /** Does nothing if the entry has been removed. */
+  patch(entry: OutboxEntry, fields: Partial<OutboxEntry>): Promise<void>;
   remove(entry: OutboxEntry): Promise<void>;
 }
 
@@ -45,7 +47,7 @@ export function createEntryStore(storage: PhoneStorage): EntryStore {
     return entries.sort((first, second) => first.sequence - second.sequence);
   }
 
-  return {
+  const store: EntryStore = {
     state,
     open: (userId) =>
       runExclusively(async () => {
@@ -76,10 +78,17 @@ export function createEntryStore(storage: PhoneStorage): EntryStore {
           ),
         });
       }),
+    patch: (entry, fields) =>
+      store.update((entries) =>
+        entries
+          .filter((other) => isSameEntry(other, entry))
+          .map((other) => ({ ...other, ...fields }))
+      ),
     remove: (entry) =>
       runExclusively(async () => {
         await storage.remove(getEntryKey(entry));
         state.setState({ entries: getEntries().filter((other) => !isSameEntry(other, entry)) });
       }),
   };
+  return store;
 }

@@ -1,23 +1,16 @@
 import { ApiError } from '@ferngate/domain/errors';
 import { REQUEST_TIMEOUT_MS } from '@/services/http-client';
 import { isPendingEntry, type Change, type OutboxEntry } from '@/services/outbox/change';
-import {
-  createEntryStore,
-  getEntryKey,
-  isSameEntry,
-  type EntryStore,
-} from '@/services/outbox/entry-store';
+import { createEntryStore, getEntryKey, type EntryStore } from '@/services/outbox/entry-store';
 import {
   getRetryDelayMs,
+  limitWait,
   listPredecessors,
   postdateSuccessors,
 } from '@/services/outbox/scheduling';
 import { sendChange, type ChangeResult } from '@/services/outbox/send-change';
 import type { PhoneStorage } from '@/services/storage/phone-storage';
 import type { Api } from '@/types/api';
-
-/** How long a member, or an unrelated change, waits for a slow request, which then carries on. */
-export const MAX_WAIT_MS = 5000;
 
 export type Delivery = 'sent' | 'queued';
 
@@ -52,17 +45,8 @@ export interface Outbox extends Pick<EntryStore, 'state' | 'open'> {
 interface Progress {
   isInFlight: boolean;
   failureCount: number;
-  maxLatencyMs: number;
   retryTimer?: ReturnType<typeof setTimeout>;
   waiter?: { resolve(delivery: Delivery): void; reject(error: unknown): void };
-}
-
-/** Resolves with undefined after `MAX_WAIT_MS`, without cancelling `promise`. */
-function limitWait<Value>(promise: Promise<Value>): Promise<Value | undefined> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve(undefined), MAX_WAIT_MS);
-    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 export function createOutbox(dependencies: OutboxDependencies): Outbox {
@@ -75,11 +59,7 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
 
   function getProgress(entry: OutboxEntry): Progress {
     const key = getEntryKey(entry);
-    const progress = progressByKey.get(key) ?? {
-      isInFlight: false,
-      failureCount: 0,
-      maxLatencyMs: 0,
-    };
+    const progress = progressByKey.get(key) ?? { isInFlight: false, failureCount: 0 };
     progressByKey.set(key, progress);
     return progress;
   }
@@ -97,21 +77,40 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
     progressByKey.delete(getEntryKey(entry));
   }
 
-  function setRefusal(entry: OutboxEntry, refusal: string | null): Promise<void> {
-    return store.update((entries) =>
-      entries.filter((other) => isSameEntry(other, entry)).map((other) => ({ ...other, refusal }))
-    );
+  // A full disk must not stop the sending that frees it, so these two writes may fail.
+  async function recordAttemptStart(entry: OutboxEntry): Promise<void> {
+    await store.patch(entry, { sentAt: Date.now() }).catch(() => undefined);
+  }
+
+  async function recordAttemptEnd(entry: OutboxEntry, latencyMs: number): Promise<void> {
+    await store
+      .update((entries) => postdateSuccessors(entries, entry, latencyMs))
+      .then(() => store.patch(entry, { sentAt: undefined }))
+      .catch(() => undefined);
+  }
+
+  /** A killed process's request can still reach the server, and must not overtake later ones. */
+  async function awaitInterruptedAttempt(entry: OutboxEntry): Promise<void> {
+    const progress = getProgress(entry);
+    if (entry.sentAt === undefined || progress.isInFlight) return;
+    progress.isInFlight = true;
+    const remainingMs = REQUEST_TIMEOUT_MS - Math.max(0, Date.now() - entry.sentAt);
+    if (remainingMs > 0) await new Promise((resolve) => setTimeout(resolve, remainingMs));
+    await recordAttemptEnd(entry, REQUEST_TIMEOUT_MS);
+    progress.isInFlight = false;
+    void drainEntries();
   }
 
   /** Rejects when the entry should be tried again later. */
   async function deliverEntry(entry: OutboxEntry, progress: Progress): Promise<void> {
+    await recordAttemptStart(entry);
+    if (!canSendAs(entry.userId)) return recordAttemptEnd(entry, 0);
     const startedAt = Date.now();
     try {
-      const result = await sendChange(api, entry).finally(() => {
-        progress.maxLatencyMs = Math.max(progress.maxLatencyMs, Date.now() - startedAt);
-      });
+      const result = await sendChange(api, entry).finally(() =>
+        recordAttemptEnd(entry, Date.now() - startedAt)
+      );
       await onSent(entry, result, !progress.waiter);
-      await store.update((entries) => postdateSuccessors(entries, entry, progress.maxLatencyMs));
       await removeEntry(entry);
       progress.waiter?.resolve('sent');
     } catch (error) {
@@ -123,7 +122,7 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
         return;
       }
       if ([401, 408, 429].includes(error.status)) throw error;
-      await setRefusal(entry, error.message);
+      await store.patch(entry, { refusal: error.message });
       onRefused(entry);
     }
     hasSettledEntry = true;
@@ -177,11 +176,7 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
 
     async open(userId) {
       await store.open(userId);
-      // These may have been in flight, for an unknown time, when the app was killed.
-      for (const entry of getEntries()) {
-        const isFirstInOrder = listPredecessors(getEntries(), entry).length === 0;
-        if (isFirstInOrder) getProgress(entry).maxLatencyMs = REQUEST_TIMEOUT_MS;
-      }
+      for (const entry of getEntries()) void awaitInterruptedAttempt(entry);
     },
 
     async submit(userId, change) {
@@ -209,7 +204,7 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
     },
 
     async retry(entry) {
-      await setRefusal(entry, null);
+      await store.patch(entry, { refusal: null });
       void drainEntries();
     },
 

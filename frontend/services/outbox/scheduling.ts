@@ -6,6 +6,9 @@ import {
   type OutboxEntry,
 } from '@/services/outbox/change';
 
+/** How long a member, or an unrelated change, waits for a slow request, which then carries on. */
+export const MAX_WAIT_MS = 5000;
+
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
@@ -50,4 +53,12 @@ export function getRetryDelayMs(failureCount: number, error: unknown): number {
   const backOffMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1));
   const retryAfterSeconds = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) : 0;
   return Math.max(retryAfterSeconds * 1000, backOffMs * (0.5 + Math.random() / 2));
+}
+
+/** Resolves with undefined after `MAX_WAIT_MS`, without cancelling `promise`. */
+export function limitWait<Value>(promise: Promise<Value>): Promise<Value | undefined> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(undefined), MAX_WAIT_MS);
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }

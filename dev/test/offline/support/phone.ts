@@ -96,7 +96,7 @@ export async function startPhone(
 
     signIn: (user: User) =>
       advanceUntil(phone.layer.session.start(startSession(server.state, getMember(server, user)))),
-    signOut: () => advanceUntil(phone.layer.session.end()),
+    signOut: () => advanceUntil(phone.layer.session.signOut()),
     revokeToken: () => server.state.sessions.delete(phone.disk.token ?? ''),
 
     submit(change: Change) {
