@@ -8,7 +8,7 @@ import { slicePage } from '@ferngate/domain/paging';
 import { canEditComment, canSeeHidden } from '@ferngate/domain/permissions';
 import { commentCreateSchema, commentUpdateSchema } from '@ferngate/domain/schemas/comment';
 import { idParamsSchema, pageQuerySchema } from '@ferngate/domain/schemas/common';
-import { getActiveArea, getVisibleArea } from '../areas';
+import { getActiveArea, getArea, getVisibleArea, isAreaVisible } from '../areas';
 import { deleteComments, getComment, toComment } from '../comments';
 import {
   createFakeRouter,
@@ -35,7 +35,7 @@ function getOwnComment(state: FakeState, member: Member, commentId: string): Sto
   const comment = getComment(state, commentId);
   if (canEditComment(member, comment)) return comment;
 
-  getVisibleArea(state, member, comment.areaId);
+  if (!isAreaVisible(member, getArea(state, comment.areaId))) throw createNotFoundError('area');
   throw isCommentVisible(member, comment)
     ? createForbiddenError('Only its author can change a comment')
     : createNotFoundError('comment');
@@ -93,7 +93,7 @@ commentRoutes.patch('/comments/:id', async (c) => {
   const { id } = parseParams(c, idParamsSchema);
   const { text } = await parseBody(c, commentUpdateSchema);
   const comment = getOwnComment(state, member, id);
-  getActiveArea(state, comment.areaId);
+  if (getArea(state, comment.areaId).status !== 'active') throw createNotFoundError('area');
 
   Object.assign(comment, { text, editedAt: state.getTimestamp() });
   return c.json(toComment(state, comment));
