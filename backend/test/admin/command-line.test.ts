@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { searchQuerySchema } from '@ferngate/domain/schemas/search';
 import { eq, sql } from 'drizzle-orm';
-import { describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { setUserRole } from '../../admin/roles';
 import { ADVISORY_LOCKS } from '../../db/advisory-locks';
 import { runTransaction } from '../../db/client';
@@ -13,14 +13,16 @@ import { createSquare, insertArea, insertMember } from '../support/fixtures';
 import { buildGeoJson, HAS_GDAL } from '../support/import-files';
 import { createImportHarness } from '../support/import-harness';
 
-const { db, databaseUrl, files, listAreas } = await createImportHarness();
+const { db, databaseUrl, files, listAreas } = createImportHarness();
 
 const MAIN_PATH = fileURLToPath(new URL('../../admin/main.ts', import.meta.url));
 const IMPORT_ARGS = ['import-areas', 'my parks.geojson', '--source', 'agency', '--type', 'park'];
-files.writeFile(
-  'my parks.geojson',
-  buildGeoJson([{ name: 'Town Park', geometry: createSquare() }])
-);
+beforeAll(() => {
+  files.writeFile(
+    'my parks.geojson',
+    buildGeoJson([{ name: 'Town Park', geometry: createSquare() }])
+  );
+});
 
 function runAdmin(args: string[], environment: NodeJS.ProcessEnv = {}) {
   return promisify(execFile)(process.execPath, ['--import', 'tsx', MAIN_PATH, ...args], {

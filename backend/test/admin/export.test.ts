@@ -6,7 +6,7 @@ import { insertArea, insertComment, insertMember } from '../support/fixtures';
 import { HAS_GDAL } from '../support/import-files';
 import { createImportHarness } from '../support/import-harness';
 
-const { db, databaseUrl, files } = await createImportHarness();
+const { db, databaseUrl, files } = createImportHarness();
 
 /** Exports the database, and returns every feature of the file as `ogrinfo` prints it. */
 async function exportAndPrint(fileName: string) {

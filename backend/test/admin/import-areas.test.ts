@@ -1,12 +1,13 @@
+import { writeFile } from 'node:fs/promises';
 import { createPolygon, toPosition } from '@ferngate/domain/geometry';
 import type { LatLon } from '@ferngate/domain/schemas/common';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { formatReport } from '../../admin/report';
 import { createSquare, DEFAULT_CENTRE } from '../support/fixtures';
 import { buildGeoJson, HAS_GDAL } from '../support/import-files';
 import { createImportHarness, createPoint, offsetCentre } from '../support/import-harness';
 
-const { files, importAreaFile, importAreaFeatures, listAreas } = await createImportHarness();
+const { files, importAreaFile, importAreaFeatures, listAreas } = createImportHarness();
 
 const PARK = { name: 'Ängsö Park', geometry: createSquare() };
 const IMPORTED_PARK = {
@@ -14,7 +15,8 @@ const IMPORTED_PARK = {
   centroid: { lat: expect.closeTo(47.14, 5), lon: expect.closeTo(9.52, 5) },
 };
 const PARK_CSV = `name,WKT\n${PARK.name},"POLYGON ((9.51 47.13, 9.53 47.13, 9.53 47.15, 9.51 47.15, 9.51 47.13))"\n`;
-const parkPath = files.writeFile('park.geojson', buildGeoJson([PARK]));
+const parkPath = files.getPath('park.geojson');
+beforeAll(() => writeFile(parkPath, buildGeoJson([PARK])));
 
 function createOutline(vertices: LatLon[]) {
   return createPolygon(vertices.map(toPosition));

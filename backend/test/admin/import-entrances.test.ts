@@ -4,7 +4,7 @@ import { HAS_GDAL } from '../support/import-files';
 import { createImportHarness, createPoint, offsetCentre } from '../support/import-harness';
 
 const { db, files, importEntranceFile, importEntranceFeatures, listEntrances } =
-  await createImportHarness();
+  createImportHarness();
 
 let parkId: string;
 beforeEach(async () => {

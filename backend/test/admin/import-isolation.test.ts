@@ -1,16 +1,18 @@
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { runGdal } from '../../admin/gdal/process';
 import { createSquare } from '../support/fixtures';
 import { buildGeoJson, HAS_GDAL } from '../support/import-files';
 import { createImportHarness } from '../support/import-harness';
 
-const { files, importAreaFile, listAreas } = await createImportHarness();
+const { files, importAreaFile, listAreas } = createImportHarness();
 
 const PARK = { name: 'Town Park', geometry: createSquare() };
-const otherPath = files.writeFile('other.geojson', buildGeoJson([PARK]));
+const otherPath = files.getPath('other.geojson');
+beforeAll(() => writeFile(otherPath, buildGeoJson([PARK])));
 
 const requestedUrls: unknown[] = [];
 const server = createServer((request, response) => {

@@ -12,7 +12,7 @@ import { HAS_GDAL } from '../support/import-files';
 import { createImportHarness, offsetCentre } from '../support/import-harness';
 import { buildOsmXml, createElement, createSquareWay } from '../support/osm-xml';
 
-const { db, files, listAreas, listEntrances } = await createImportHarness();
+const { db, files, listAreas, listEntrances } = createImportHarness();
 
 const PARK_TAGS = { leisure: 'park', name: 'Town Park' };
 const PARK = createSquareWay(PARK_TAGS);

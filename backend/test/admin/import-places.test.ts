@@ -3,7 +3,7 @@ import { importPlaces } from '../../admin/import-places';
 import { searchPlaces } from '../../services/places';
 import { createImportHarness } from '../support/import-harness';
 
-const { db, files } = await createImportHarness();
+const { db, files } = createImportHarness();
 
 function buildRow(id: number, name: string, featureClass = 'P') {
   return `${id}\t${name}\t${name}\tFarnheim,"Ferny\t45.5\t-122.5\t${featureClass}\tPPL\tUS\t\tOR\t\t\t\t1200\t\t15\tAmerica/Los_Angeles\t2020-01-01\n`;

@@ -14,7 +14,7 @@ import { insertMember } from '../support/fixtures';
 import { getSharedDataPath, HAS_GDAL, HAS_SHARED_DATA } from '../support/import-files';
 import { createImportHarness } from '../support/import-harness';
 
-const { db, importAreaFile, importEntranceFile, listAreas } = await createImportHarness();
+const { db, importAreaFile, importEntranceFile, listAreas } = createImportHarness();
 
 function importExtract(name: string) {
   return importOsm(db, { filePath: getSharedDataPath(`osm/${name}.osm.pbf`) });

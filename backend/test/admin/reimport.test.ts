@@ -3,7 +3,7 @@ import { createSquare, DEFAULT_CENTRE, insertArea, type AreaFixture } from '../s
 import { buildGeoJson, HAS_GDAL } from '../support/import-files';
 import { createImportHarness, offsetCentre } from '../support/import-harness';
 
-const { db, files, importAreaFile, importAreaFeatures, listAreas } = await createImportHarness();
+const { db, files, importAreaFile, importAreaFeatures, listAreas } = createImportHarness();
 
 const PARK = { name: 'Abisko', geometry: createSquare(offsetCentre(20, 0)) };
 const DISTANT_OUTLINE = createSquare(offsetCentre(5000, 0));

@@ -1,5 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -17,9 +18,9 @@ export function getSharedDataPath(relativePath: string) {
   return join(SHARED_DATA_DIRECTORY, relativePath);
 }
 
-/** Creates a temporary directory. Each method that makes a file returns its path. */
-export function createFileDirectory() {
-  const directory = mkdtempSync(join(tmpdir(), 'ferngate-import-'));
+/** Names a temporary directory, which `create` makes. The file methods return a path. */
+export function defineFileDirectory() {
+  const directory = join(tmpdir(), `ferngate-import-${randomUUID()}`);
   return {
     path: directory,
     getPath: (fileName: string) => join(directory, fileName),
@@ -33,6 +34,7 @@ export function createFileDirectory() {
       });
       return join(directory, fileName);
     },
+    create: () => mkdirSync(directory),
     remove: () => rmSync(directory, { recursive: true }),
   };
 }

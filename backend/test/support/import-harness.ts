@@ -1,12 +1,14 @@
+import { randomBytes } from 'node:crypto';
+import { buildDatabaseUrl, dropDatabase, ensureDatabase } from '@ferngate/dev/postgres';
 import { movePoint, toPosition } from '@ferngate/domain/geometry';
 import { sql } from 'drizzle-orm';
-import { afterAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { importAreas, type AreaImportOptions } from '../../admin/import-areas';
 import { importEntrances, type EntranceImportOptions } from '../../admin/import-entrances';
+import { closeDatabase, connectDatabase } from '../../db/client';
 import { selectAreas } from '../../services/area-detail';
-import { createTestDatabase } from './database';
 import { DEFAULT_CENTRE } from './fixtures';
-import { buildGeoJson, createFileDirectory } from './import-files';
+import { buildGeoJson, defineFileDirectory } from './import-files';
 
 type Features = Parameters<typeof buildGeoJson>[0];
 
@@ -20,10 +22,16 @@ export function createPoint(eastM: number, northM: number) {
 }
 
 /** Gives a test file a directory, and a database whose areas and places are deleted before each test. */
-export async function createImportHarness() {
-  const database = await createTestDatabase();
-  const { db } = database;
-  const files = createFileDirectory();
+export function createImportHarness() {
+  const databaseName = `ferngate_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = buildDatabaseUrl(databaseName);
+  const db = connectDatabase(databaseUrl, { max: 4 });
+  const files = defineFileDirectory();
+  // Both are created in a hook, because `afterAll` does not run when every test is skipped.
+  beforeAll(async () => {
+    files.create();
+    await ensureDatabase(databaseName, inject('templateDatabaseName'));
+  });
   beforeEach(async () => {
     await db.execute(sql`
       delete from area_search; delete from area_cards; delete from area_cells;
@@ -31,7 +39,8 @@ export async function createImportHarness() {
   });
   afterAll(async () => {
     files.remove();
-    await database.drop();
+    await closeDatabase(db);
+    await dropDatabase(databaseName);
   });
 
   const importAreaFile = (filePath: string, options: Partial<AreaImportOptions> = {}) =>
@@ -43,7 +52,7 @@ export async function createImportHarness() {
 
   return {
     db,
-    databaseUrl: database.url,
+    databaseUrl,
     files,
     importAreaFile,
     importEntranceFile,
