@@ -16,9 +16,7 @@ export async function serveApp(
   app: { fetch: (request: Request) => Response | Promise<Response> },
   { port = 0, host = LOOPBACK_HOST } = {}
 ): Promise<ServedApp> {
-  const server = createServer(
-    getRequestListener(app.fetch, { overrideGlobalObjects: false })
-  ).listen(port, host);
+  const server = createServer(getRequestListener(app.fetch)).listen(port, host);
   await once(server, 'listening');
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,

@@ -14,9 +14,10 @@ import {
   type ContractContext,
 } from './support';
 
+// The in-memory API runs first, so that it cannot depend on globals that the real server installs.
 describe.each([
-  ['the real server', startRealApi],
   ['the in-memory API', startInMemoryApi],
+  ['the real server', startRealApi],
 ])('%s', (_, startApi) => {
   let api: ApiUnderTest;
 
