@@ -6,9 +6,6 @@ function describeStartError(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   if (error instanceof SettingsError) return error.message;
   if (error.cause) return describeStartError(error.cause);
-  if ('syscall' in error && error.syscall === 'listen') {
-    return `Cannot listen on HOST and PORT: ${error.message}`;
-  }
   const reason = error instanceof AggregateError ? error.errors.join('; ') : error.message;
   return `Cannot open the database at DATABASE_URL: ${reason}`;
 }

@@ -14,6 +14,8 @@ const UNAVAILABLE_MESSAGE_PATTERN =
 function isDatabaseUnavailable(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   return (
+    // PostgreSQL refused or ended the session, for whatever reason.
+    ('severity' in error && error.severity === 'FATAL') ||
     ('code' in error && UNAVAILABLE_CODE_PATTERN.test(String(error.code))) ||
     UNAVAILABLE_MESSAGE_PATTERN.test(error.message) ||
     isDatabaseUnavailable(error.cause)

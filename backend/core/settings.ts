@@ -1,9 +1,24 @@
+import { parseIntoClientConfig } from 'pg-connection-string';
 import proxyAddress from 'proxy-addr';
 import { z } from 'zod';
 
+const DATABASE_SCHEME_PATTERN = /^postgres(ql)?:\/\//;
+const DATABASE_URL_MESSAGE =
+  'must be a PostgreSQL URL, such as postgres://user:password@host/ferngate';
+
+/** The parser's message is appended, since it also reads the certificate files that a URL names. */
+function checkDatabaseUrl(url: string, context: z.RefinementCtx): void {
+  try {
+    parseIntoClientConfig(url);
+  } catch (error) {
+    context.addIssue({ code: 'custom', message: `${DATABASE_URL_MESSAGE} (${String(error)})` });
+  }
+}
+
 const databaseUrlSchema = z
-  .string('must be a PostgreSQL URL, such as postgres://user:password@host/ferngate')
-  .regex(/^postgres(ql)?:\/\//);
+  .string(DATABASE_URL_MESSAGE)
+  .regex(DATABASE_SCHEME_PATTERN, { abort: true })
+  .superRefine(checkDatabaseUrl);
 
 const listSchema = z
   .string()

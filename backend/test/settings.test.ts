@@ -15,6 +15,7 @@ test.each(Object.keys(REQUIRED))('a missing %s is named', (name) => {
 test.each([
   ['DATABASE_URL', 'mysql://localhost'],
   ['DATABASE_REPLICA_URL', 'replica'],
+  ['DATABASE_REPLICA_URL', 'postgres://user:pass/word@localhost/ferngate'],
   ['SMTP_URL', 'http://localhost'],
   ['MAIL_FROM', 'Ferngate'],
   ['PUBLIC_URL', 'example.org'],
