@@ -72,10 +72,19 @@ describe('setting a password', () => {
     'Password1234',
     'passwordpassword',
     'aaaaaaaaaaaa',
+    'password123456',
+    '1234567890123',
+    'qwertyuiopasdfgh',
   ])('refuses %s', async (candidate) => {
     const member = await server.createMember();
     const response = await member.put('/account/password', { password: candidate });
     expect(response).toMatchObject({ status: 422, body: { field: 'password' } });
+  });
+
+  test('accepts an uncommon one that ends in a sequence', async () => {
+    const member = await server.createMember();
+    const response = await member.put('/account/password', { password: `${password} 123` });
+    expect(response.status).toBe(204);
   });
 
   test('needs the current one once the link sign-in is 10 minutes old', async () => {
