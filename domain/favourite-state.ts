@@ -24,8 +24,8 @@ interface ResolvedUpdate extends FavouriteUpdate {
 
 type Notes = Pick<FavouriteState, 'note' | 'mergedNotes'>;
 
-function getLaterDate(first: Date, second: Date | null): Date {
-  return second && second > first ? second : first;
+function getLaterDate<First extends Date | null>(first: First, second: Date | null): First | Date {
+  return second && isLatestAction(second, first) ? second : first;
 }
 
 function createFavouriteState(position: number, actedAt: Date): FavouriteState {
@@ -60,7 +60,10 @@ function applyNotes(
   if (update.areaId !== update.survivorId || !isLatestAction(actedAt, state.mergedAt)) {
     // Written before a merge, so the stored note may be that of the other area: keep both.
     const notes = isLatest ? [note, state.note] : [state.note, note];
-    return combineNotes([...notes, ...state.mergedNotes, ...mergedNotes]);
+    return {
+      ...combineNotes([...notes, ...state.mergedNotes, ...mergedNotes]),
+      noteUpdatedAt: getLaterDate(actedAt, state.noteUpdatedAt),
+    };
   }
   return isLatest ? { note, mergedNotes, noteUpdatedAt: actedAt } : {};
 }
@@ -118,5 +121,7 @@ export function mergeFavouriteStates(
     ...combineNotes([survivor.note, source.note, ...survivor.mergedNotes, ...source.mergedNotes]),
     position: Math.min(survivor.position, source.position),
     updatedAt,
+    noteUpdatedAt: getLaterDate(survivor.noteUpdatedAt, source.noteUpdatedAt),
+    movedAt: getLaterDate(survivor.movedAt, source.movedAt),
   };
 }

@@ -85,6 +85,27 @@ describe('favourites', () => {
       { note: 'Stored', mergedNotes: ['Queued'] },
     ]);
   });
+
+  test('of two notes queued for the source, the one written last is the note', async () => {
+    const { source, survivor, member } = await setUpMerge();
+    await mergeAreas(source, survivor);
+    await member.put('/favourites', { areaId: source.id, note: 'Today' });
+    await member.put('/favourites', { areaId: source.id, note: 'Yesterday', ageMs: DAY_MS });
+    expect(await listFavourites(member)).toMatchObject([{ note: 'Today' }]);
+  });
+
+  test('a move of the source still outranks an older queued move', async () => {
+    const { source, survivor, member } = await setUpMerge();
+    const other = await insertArea(db);
+    for (const { id } of [other, survivor]) await member.put('/favourites', { areaId: id });
+    await member.put('/favourites', { areaId: source.id, after: null });
+    await mergeAreas(source, survivor);
+    await member.put('/favourites', { areaId: source.id, after: other.id, ageMs: DAY_MS });
+    expect(await listFavourites(member)).toMatchObject([
+      { areaId: survivor.id },
+      { areaId: other.id },
+    ]);
+  });
 });
 
 test('entrances move, but for duplicates and those beyond 500 m', async () => {
