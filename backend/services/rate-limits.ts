@@ -36,9 +36,11 @@ export async function consumeRateLimit(
     });
   if (rowCount === 1) return;
 
+  // The new hits fit once this one has left the window.
+  const blockingHit = sql`(${liveHits})[cardinality(${liveHits}) - ${max - hitCount}]`;
   const [counter] = await db
     .select({
-      waitSeconds: sql<number>`ceil(extract(epoch from (${liveHits})[1] + ${window} - now()))::int`,
+      waitSeconds: sql<number>`ceil(extract(epoch from ${blockingHit} + ${window} - now()))::int`,
     })
     .from(rateLimits)
     .where(eq(rateLimits.keyHash, keyHash));
