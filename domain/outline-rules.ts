@@ -45,7 +45,7 @@ function isSamePosition(first: Position, second: Position | undefined): boolean 
 }
 
 /** The exterior ring's vertices, without consecutive repeats or the closing one. */
-export function listVertices(polygon: Polygon): Position[] {
+export function listDistinctVertices(polygon: Polygon): Position[] {
   const [ring = []] = polygon.coordinates;
   return ring.filter((vertex, index) => !isSamePosition(vertex, ring[(index + 1) % ring.length]));
 }
@@ -86,7 +86,7 @@ function hasSelfIntersection(ring: Ring): boolean {
 
 function findViolationCode(polygon: Polygon): keyof typeof OUTLINE_MESSAGES | null {
   if (polygon.coordinates.length > 1) return 'has_holes';
-  const vertices = listVertices(polygon);
+  const vertices = listDistinctVertices(polygon);
   if (vertices.length < OUTLINE_VERTEX_COUNT.min) return 'too_few_vertices';
   if (vertices.length > OUTLINE_VERTEX_COUNT.max) return 'too_many_vertices';
 
@@ -139,5 +139,5 @@ export function resolveOutline({
   if (violation) {
     throw createRuleError(circle ? 'circle' : 'geometry', violation.message, violation.code);
   }
-  return { geometry: createPolygon(listVertices(polygon)), circle: circle ?? null };
+  return { geometry: createPolygon(listDistinctVertices(polygon)), circle: circle ?? null };
 }

@@ -1,4 +1,4 @@
-import { DEFAULT_CENTRE } from '@ferngate/backend/test/support/fixtures';
+import { createSquare, DEFAULT_CENTRE } from '@ferngate/backend/test/support/fixtures';
 import { measureDistanceM } from '@ferngate/domain/geometry';
 import {
   CORNERS,
@@ -110,7 +110,7 @@ test('a possible duplicate shows the other area, and the member may go on', asyn
   createArea,
   createMember,
 }) => {
-  await createArea({ name: 'Castle Beechwood' });
+  await createArea({ name: 'Castle Beechwood', geometry: createSquare(DEFAULT_CENTRE, 1000) });
   await startNewArea(page, await createMember());
   await fillNewArea(page, 'Mill Wood');
 
@@ -124,7 +124,11 @@ test('a possible duplicate shows the other area, and the member may go on', asyn
   await expect(page.getByRole('heading', { name: 'Mill Wood' })).toBeVisible();
 });
 
-test('a draft survives a lost signal and a restart', async ({ page, context, createMember }) => {
+test('a draft survives a lost signal and a restart, until it is saved', async ({
+  page,
+  context,
+  createMember,
+}) => {
   await startNewArea(page, await createMember());
   await fillNewArea(page, 'Mill Wood');
 
@@ -144,6 +148,10 @@ test('a draft survives a lost signal and a restart', async ({ page, context, cre
 
   await expect(page.getByRole('heading', { name: 'Mill Wood' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Directions to Mill car park/ })).toBeVisible();
+  await clickButton(page, 'Back');
+  await openAreaEditor(page);
+  await expect(page.getByText('No corners yet')).toBeVisible();
+  await expect(page.getByText('Continuing your draft')).toBeHidden();
 });
 
 test('a save with an expired session completes after signing in', async ({

@@ -9,7 +9,7 @@ import {
   movePoint,
   toPosition,
 } from '@ferngate/domain/geometry';
-import { findOutlineViolation, listVertices } from '@ferngate/domain/outline-rules';
+import { findOutlineViolation, listDistinctVertices } from '@ferngate/domain/outline-rules';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import { sql, type SQL } from 'drizzle-orm';
 import fc from 'fast-check';
@@ -47,7 +47,7 @@ function generateGridOutlines(origin: LatLon) {
     .map(({ step, cells }) =>
       createPolygon(cells.map(([x, y]) => [origin.lon + x * step, origin.lat + y * step]))
     )
-    .filter((outline) => listVertices(outline).length > 3);
+    .filter((outline) => listDistinctVertices(outline).length > 3);
 }
 
 /** A star-shaped outline from 100 m to 24 km across, and a point in or around it. */

@@ -55,6 +55,7 @@ export function useDeleteArea(): (area: Area) => void {
 
     await runAsMember(async () => {
       await api.deleteArea(area.id);
+      removeDraft(area.id);
       if (navigation.isFocused()) navigation.goBack();
       showToast({ message: 'Area deleted' });
       await forgetArea(area.id);

@@ -6,7 +6,7 @@ import type { MapPolygon } from '@/types/map-view';
 
 const EMPTY_FILTER = areaFilterSchema.parse({});
 
-/** The other areas in `bbox`, in grey: landmarks to draw by, and a sight of what exists already. */
+/** The other areas in `bbox`, in grey, so that the member sees what has been added already. */
 export function useNeighbourPolygons(bbox: Bbox | null, excludedAreaId: string): MapPolygon[] {
   const palette = usePalette();
   const { viewport } = useViewport(bbox && { ...EMPTY_FILTER, bbox });

@@ -1,5 +1,5 @@
 import { createPolygon } from '@ferngate/domain/geometry';
-import { listVertices } from '@ferngate/domain/outline-rules';
+import { listDistinctVertices } from '@ferngate/domain/outline-rules';
 import {
   areaCreateSchema,
   areaDetailsSchema,
@@ -35,7 +35,7 @@ function toOutlineDraft({ circle, geometry }: Area): OutlineDraft {
     return { mode: 'circle', vertices: [], centre, radiusM };
   }
   // Only an import creates a MultiPolygon, and an imported area has no author to edit it.
-  const vertices = geometry.type === 'Polygon' ? listVertices(geometry) : [];
+  const vertices = geometry.type === 'Polygon' ? listDistinctVertices(geometry) : [];
   return { mode: 'polygon', vertices, centre: null, radiusM: DEFAULT_RADIUS_M };
 }
 
@@ -68,7 +68,9 @@ export function includeNewEntrances(draft: AreaDraft, area: Area): AreaDraft {
 
 function toOutlineInput(outline: OutlineDraft): Pick<AreaCreate, 'geometry' | 'circle'> {
   const circle = getDraftCircle(outline);
-  return circle ? { circle } : { geometry: createPolygon(listVertices(getDraftPolygon(outline))) };
+  return circle
+    ? { circle }
+    : { geometry: createPolygon(listDistinctVertices(getDraftPolygon(outline))) };
 }
 
 export function toAreaCreate({ outline, entrances, details }: DraftContent): AreaCreate {

@@ -7,7 +7,7 @@ import {
   toPosition,
 } from '@ferngate/domain/geometry';
 import { OUTLINE_VERTEX_COUNT } from '@ferngate/domain/limits';
-import { findOutlineViolation, listVertices } from '@ferngate/domain/outline-rules';
+import { findOutlineViolation, listDistinctVertices } from '@ferngate/domain/outline-rules';
 import { encloseCircle, enclosePositions } from '@ferngate/domain/projection';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import type { Bbox, Circle, Polygon } from '@ferngate/domain/schemas/geometry';
@@ -17,6 +17,7 @@ import type { OutlineDraft } from '@/types/area-draft';
 // About 1 cm. The server returns such a coordinate unchanged, so drafts compare exactly.
 const COORDINATE_DECIMALS = 7;
 const DRAWING_RADIUS_M = 500;
+const FRAME_MARGIN_FRACTION = 0.15;
 
 /** Rounds a point for a draft, and wraps its longitude into the range that the API takes. */
 export function normalisePoint({ lat, lon }: LatLon): LatLon {
@@ -85,10 +86,18 @@ export function findInsertionIndex({ vertices }: OutlineDraft, point: LatLon): n
   return detoursM.lastIndexOf(Math.min(...detoursM)) + 1;
 }
 
+/** Leaves a margin for entrances outside the outline, which also clears the map's buttons. */
+export function framePositions(positions: LatLon[]): Bbox {
+  const [west, south, east, north] = enclosePositions(positions);
+  const lonMargin = (east - west) * FRAME_MARGIN_FRACTION;
+  const latMargin = (north - south) * FRAME_MARGIN_FRACTION;
+  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
+}
+
 /** The viewport for `outline`, or for drawing one at `start`. Null if there is no position at all. */
 export function frameOutlineDraft(outline: OutlineDraft, start: LatLon | null): Bbox | null {
-  const vertices = listVertices(getDraftPolygon(outline)).map(toLatLon);
-  if (vertices.length >= OUTLINE_VERTEX_COUNT.min) return enclosePositions(vertices);
+  const vertices = listDistinctVertices(getDraftPolygon(outline)).map(toLatLon);
+  if (vertices.length >= OUTLINE_VERTEX_COUNT.min) return framePositions(vertices);
 
   const centre = outline.vertices.map(toLatLon).at(-1) ?? outline.centre ?? start;
   return centre && encloseCircle(centre, DRAWING_RADIUS_M);

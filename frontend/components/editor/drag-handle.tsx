@@ -36,8 +36,8 @@ export function DragHandle({
   children,
 }: DragHandleProps): ReactNode {
   const [draggedPoint, setDraggedPoint] = useState<Point | null>(null);
-  // A drag ends on the handle, and so does the tap that created it. Neither is a press.
-  const isPressStarted = useSharedValue(false);
+  const hasPressedIn = useSharedValue(false);
+  const hasDragged = useSharedValue(false);
   const origin = projection.project(position);
   const { width, height } = projection.size;
   if (origin.x < 0 || origin.y < 0 || origin.x > width || origin.y > height) return null;
@@ -53,7 +53,8 @@ export function DragHandle({
     .withTestId(`Drag ${label}`)
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE)
-    .onStart(() => isPressStarted.set(false))
+    .onBegin(() => hasDragged.set(false))
+    .onStart(() => hasDragged.set(true))
     .onUpdate((event) => {
       const point = getDraggedPoint(event);
       setDraggedPoint(point);
@@ -64,6 +65,12 @@ export function DragHandle({
       setDraggedPoint(null);
       onDrag?.(null);
     });
+
+  /** A drag ends on the handle, and so does the tap that created it. Neither is a press. */
+  function handlePress(): void {
+    if (hasPressedIn.get() && !hasDragged.get()) onPress?.();
+    hasDragged.set(false);
+  }
 
   const { x, y } = draggedPoint ?? origin;
   const frame = {
@@ -78,8 +85,8 @@ export function DragHandle({
         <Pressable
           role={onPress ? 'button' : 'img'}
           aria-label={label}
-          onPressIn={() => isPressStarted.set(true)}
-          onPress={() => isPressStarted.get() && onPress?.()}
+          onPressIn={() => hasPressedIn.set(true)}
+          onPress={handlePress}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={onPress}
           className="flex-1 items-center justify-center rounded-full active:bg-primary/20">

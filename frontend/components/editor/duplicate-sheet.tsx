@@ -39,7 +39,7 @@ export function DuplicateSheet({
         </>
       }>
       <Text>
-        Your area lies in one of the same type. If it’s the same place, open it and add your
+        Your area lies in another of the same type. If it’s the same place, open it and add your
         entrance there.
       </Text>
       <View className="overflow-hidden rounded-2xl">

@@ -2,7 +2,7 @@ import { formatDistance } from '@ferngate/domain/format';
 import { measureDistanceToOutlineM } from '@ferngate/domain/geometry';
 import { MAX_ENTRANCE_DISTANCE_M } from '@ferngate/domain/limits';
 import { ENTRANCE_RANGE_MESSAGE } from '@ferngate/domain/outline-rules';
-import { enclosePositions, listVertices } from '@ferngate/domain/projection';
+import { listVertices } from '@ferngate/domain/projection';
 import type { Area } from '@ferngate/domain/schemas/area';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import type { Entrance } from '@ferngate/domain/schemas/entrance';
@@ -19,6 +19,7 @@ import { useBackInterceptor } from '@/hooks/use-back-interceptor';
 import { useDeleteEntrance, useSaveEntrance } from '@/hooks/use-entrance-mutations';
 import { usePalette } from '@/hooks/use-palette';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { framePositions } from '@/lib/outline-draft';
 import { DEFAULT_ENTRANCE_VALUES, EntranceFields, entranceFormSchema } from './entrance-fields';
 import { EntranceHandle } from './entrance-handle';
 import { MapForm } from './map-form';
@@ -79,7 +80,7 @@ export function EntranceEditor({ title, area, entrance }: EntranceEditorProps): 
       banner={<OfflineBanner message="Saving an entrance needs a connection" />}
       header={<ScreenHeader title={title} backIcon="close" trailing={removeButton} />}
       areaId={area.id}
-      initialBbox={enclosePositions([...listVertices(area.geometry), ...area.entrances])}
+      initialBbox={framePositions([...listVertices(area.geometry), ...area.entrances])}
       polygons={[{ ...toAreaPolygon(area, palette), isSelected: true }]}
       markers={otherEntrances.map((other) => toEntranceMarker(other, palette['muted-foreground']))}
       renderOverlay={(projection) =>

@@ -4,6 +4,7 @@ import type { Bbox } from '@ferngate/domain/schemas/geometry';
 import { selectionAsync } from 'expo-haptics';
 import { useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { toPositionMarker } from '@/components/map/map-features';
 import { MapSurface, type MapSurfaceHandle } from '@/components/map/map-surface';
 import { ErrorText } from '@/components/ui/error-text';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useNeighbourPolygons } from '@/hooks/use-neighbour-polygons';
+import { usePalette } from '@/hooks/use-palette';
 import { usePosition } from '@/hooks/use-position';
 import { normalisePoint } from '@/lib/outline-draft';
 import type { MapMarker, MapPolygon } from '@/types/map-view';
@@ -51,6 +53,7 @@ export function MapForm({
   header,
   areaId,
   polygons = [],
+  markers = [],
   controls,
   locateLabel,
   onPick,
@@ -66,7 +69,8 @@ export function MapForm({
   const [viewportBbox, setViewportBbox] = useState<Bbox | null>(null);
   const [isEnteringCoordinates, setIsEnteringCoordinates] = useState(false);
   const neighbours = useNeighbourPolygons(viewportBbox, areaId);
-  const { isLocating, locate } = usePosition();
+  const palette = usePalette();
+  const { position: devicePosition, isLocating, locate } = usePosition();
   const { height } = useWindowDimensions();
   useAnnouncement(summary);
 
@@ -125,6 +129,7 @@ export function MapForm({
         ref={mapRef}
         label="Map"
         polygons={[...neighbours, ...polygons]}
+        markers={devicePosition ? [...markers, toPositionMarker(devicePosition, palette)] : markers}
         onPress={handleMapPress}
         onProjectionChange={({ bbox }) => setViewportBbox(bbox)}
         controls={

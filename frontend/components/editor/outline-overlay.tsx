@@ -44,7 +44,7 @@ export function OutlineOverlay({
 
   return (
     <>
-      <View aria-hidden className="pointer-events-none">
+      <View aria-hidden pointerEvents="none">
         <Svg {...projection.size}>
           <Path
             d={buildOutlinePath(getDraftPolygon(drawnOutline), projection)}

@@ -2,10 +2,8 @@ import { movePoint, toLatLon } from '@ferngate/domain/geometry';
 import { encloseCircle } from '@ferngate/domain/projection';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { MapSurfaceHandle } from '@/components/map/map-surface';
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { useUndo } from '@/hooks/use-undo';
 import {
@@ -18,15 +16,11 @@ import {
 } from '@/lib/outline-draft';
 import type { AreaDraft, OutlineDraft } from '@/types/area-draft';
 import { MapForm, type MapFormProps } from './map-form';
+import { OutlineModePicker } from './outline-mode-picker';
 import { OutlineOverlay } from './outline-overlay';
-import { describeOutline } from './outline-text';
+import { describeOutline, getLocateLabel } from './outline-text';
 import { RadiusField } from './radius-field';
 import { NUDGE_DISTANCE_M, VertexToolbar } from './vertex-toolbar';
-
-const MODES = [
-  { mode: 'polygon', label: 'Tap corners', icon: 'vector-polygon' },
-  { mode: 'circle', label: 'Point and radius', icon: 'circle-outline' },
-] as const;
 
 interface OutlineStepProps extends Pick<MapFormProps, 'banner' | 'header' | 'initialBbox'> {
   draft: AreaDraft;
@@ -84,20 +78,10 @@ export function OutlineStep({
       header={
         <>
           {header}
-          <View
-            role="radiogroup"
-            aria-label="How to draw"
-            className="flex-row flex-wrap gap-x-2 px-4 pb-2">
-            {MODES.map(({ mode, ...chipProps }) => (
-              <Chip
-                key={mode}
-                {...chipProps}
-                role="radio"
-                selected={mode === outline.mode}
-                onPress={() => commitOutline({ ...outline, mode })}
-              />
-            ))}
-          </View>
+          <OutlineModePicker
+            value={outline.mode}
+            onChange={(mode) => commitOutline({ ...outline, mode })}
+          />
         </>
       }
       renderOverlay={(projection) => (
@@ -110,9 +94,7 @@ export function OutlineStep({
         />
       )}
       controls={<IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={handleUndo} />}
-      locateLabel={
-        outline.mode === 'circle' ? 'Put the centre where I stand' : 'Add a corner where I stand'
-      }
+      locateLabel={getLocateLabel(outline, selectedIndex)}
       onPick={(point) => commitOutline(placePoint(point))}
       action={<Button label="Next: entrances" disabled={!isValid} onPress={onNext} />}>
       {outline.mode === 'circle' && (

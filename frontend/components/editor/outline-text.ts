@@ -36,3 +36,8 @@ export function describeOutline(
     hint: 'Tap to add a corner. Drag one to move it.',
   };
 }
+
+export function getLocateLabel(outline: OutlineDraft, selectedIndex: number | null): string {
+  if (outline.mode === 'circle') return 'Put the centre where I stand';
+  return selectedIndex === null ? 'Add a corner where I stand' : 'Put this corner where I stand';
+}
