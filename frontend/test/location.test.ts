@@ -18,7 +18,7 @@ async function requestPositionUntilTimeout() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers().clearAllMocks();
+  jest.clearAllMocks();
   usePositionStore.setState(usePositionStore.getInitialState());
   location.requestForegroundPermissionsAsync.mockResolvedValue(GRANTED);
   location.getCurrentPositionAsync.mockReturnValue(PENDING_PROMISE);

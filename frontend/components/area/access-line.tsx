@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/hooks/use-large-text';
 
 type Access = Pick<AreaCard, 'distanceM' | 'nearestEntrance' | 'entranceKinds'>;
 
@@ -16,19 +17,17 @@ export function describeAccessLine(area: Access): string {
 
 /** `650 m to North gate`, and an icon for each kind of entrance that the area has. */
 export function AccessLine({ area }: { area: Access }): ReactNode {
+  const isTextLarge = useLargeText();
   return (
     <View className="flex-row items-center gap-1">
-      <Text variant="muted" className="flex-1" numberOfLines={1}>
+      <Text variant="muted" className="flex-1" numberOfLines={isTextLarge ? undefined : 1}>
         {formatAccess(area)}
       </Text>
-      {area.entranceKinds.map((kind, index) => (
-        <Icon
-          key={index}
-          name={ENTRANCE_KIND_LABELS[kind].icon}
-          size={16}
-          colour="muted-foreground"
-        />
-      ))}
+      <Icon
+        name={area.entranceKinds.map((kind) => ENTRANCE_KIND_LABELS[kind].icon)}
+        size={16}
+        colour="muted-foreground"
+      />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/hooks/use-large-text';
 import { AreaTile } from './area-tile';
 import { RatingLine, type RatedArea } from './rating-line';
 
@@ -16,15 +17,16 @@ interface AreaRowProps extends Omit<PressableProps, 'children'> {
 
 /** The card that shows an area in any list. */
 export function AreaRow({ area, detail, trailing, ...props }: AreaRowProps): ReactNode {
+  const isTextLarge = useLargeText();
   return (
     <Card className="flex-row items-center p-0">
       <Pressable
         role="button"
         className="flex-1 flex-row items-center gap-[12px] py-[12px] pl-[12px] active:opacity-60"
         {...props}>
-        <AreaTile area={area} />
+        {!isTextLarge && <AreaTile area={area} />}
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={isTextLarge ? undefined : 2}>
             {area.name}
           </Text>
           <RatingLine area={area} />

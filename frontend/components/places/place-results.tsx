@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { usePlaces } from '@/hooks/use-places';
 import { PlaceList } from './place-list';
 
@@ -29,8 +30,9 @@ export function PlaceResults({ query, onPick }: PlaceResultsProps): ReactNode {
     );
   }
   return (
-    <View className="px-4">
+    <View className="gap-2 px-4">
       <PlaceList places={places} icon="map-marker" onPick={onPick} />
+      <Text variant="caption">Place names: GeoNames and © OpenStreetMap contributors</Text>
     </View>
   );
 }

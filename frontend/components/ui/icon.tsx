@@ -1,18 +1,40 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ColourRole } from '@ferngate/domain/palette';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 interface IconProps {
-  name: IconName;
+  /** A list is drawn as a row in one text node, which is cheaper for a list row to recycle. */
+  name: IconName | IconName[];
   size?: number;
   colour?: ColourRole;
 }
 
-/** Hidden from screen readers: the control or text beside an icon carries its meaning. */
+/**
+ * Hidden from screen readers: the control or text beside an icon carries its meaning. `Root` loads
+ * the icon font.
+ */
 export function Icon({ name, size = 20, colour = 'foreground' }: IconProps): ReactNode {
   const palette = usePalette();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={palette[colour]} />;
+  const codePoints = [name].flat().map((key) => Number(MaterialCommunityIcons.glyphMap[key]));
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[
+        styles.glyph,
+        Array.isArray(name) && styles.row,
+        { fontSize: size, color: palette[colour] },
+      ]}>
+      {String.fromCodePoint(...codePoints)}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: 'none' },
+  row: { letterSpacing: 4 },
+});

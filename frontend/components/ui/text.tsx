@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { mergeClasses } from '@/lib/merge-classes';
 
+/** A title grows less than body text, as the platforms' own do, so that its words still fit. */
+const MAX_TITLE_SCALE = 1.4;
+
 const getTextClasses = cva('', {
   variants: {
     variant: {
@@ -26,6 +29,7 @@ export function Text({ variant, className, ...props }: TextProps): ReactNode {
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
       className={mergeClasses(getTextClasses({ variant }), className)}
       {...props}
     />

@@ -1,8 +1,7 @@
 import type { User } from '@ferngate/domain/schemas/account';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { navigationRef } from '@/app/navigation-ref';
 import type { RootStackParamList, TabParamList } from '@/app/navigation-types';
@@ -30,16 +29,6 @@ interface AppRenderOptions extends RenderOptions {
 }
 
 const Stack = createNativeStackNavigator();
-
-configure({ asyncUtilTimeout: 15_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
-// A query's garbage-collection timer would keep Jest's process alive for minutes.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearInterval: (timer) => clearInterval(timer),
-});
 
 beforeEach(async () => {
   hideToast();

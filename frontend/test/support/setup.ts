@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// Time passes only while a test waits, so no result depends on the machine's speed.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+});
+
 // Each native module is replaced by its authors' own mock, where they publish one.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
