@@ -5,6 +5,8 @@ import { panCamera, zoomCamera } from '@/lib/camera-motion';
 import type { LiveCamera } from './use-live-camera';
 
 const TOUCH_SLOP = 8;
+// Where the map takes no long press, a corner that is placed slowly still counts.
+const TAP_MAX_DURATION_MS = 10_000;
 const DOUBLE_TAP_MAX_DELAY_MS = 220;
 const DOUBLE_TAP_MAX_DISTANCE = 32;
 const MIN_FLING_SPEED = 300;
@@ -91,6 +93,7 @@ export function useMapGestures({
     .withTestId('map-tap')
     .runOnJS(true)
     .maxDistance(TOUCH_SLOP)
+    .maxDuration(TAP_MAX_DURATION_MS)
     .onStart(onTap);
 
   const longPress = Gesture.LongPress()

@@ -58,13 +58,13 @@ export function AreaMap({ initialBbox, searchResults }: AreaMapProps): ReactElem
       onPress: () => setSelectedId(area.id),
     }));
   const markers = [
-    ...(position ? [toPositionMarker(position, palette)] : []),
     ...areaMarkers.filter((marker) => marker.isSelected),
     ...areaMarkers.filter((marker) => !marker.isSelected),
     ...clusters.map((cluster) => ({
       ...toClusterMarker(cluster, palette),
       onPress: () => mapRef.current?.zoomBy(CLUSTER_ZOOM_FACTOR, cluster),
     })),
+    ...(position ? [toPositionMarker(position, palette)] : []),
   ];
 
   async function addArea(start: LatLon | undefined): Promise<void> {

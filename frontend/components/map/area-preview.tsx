@@ -3,7 +3,7 @@ import type { MapArea } from '@ferngate/domain/schemas/search';
 import { toAreaCard } from '@ferngate/domain/search';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { AccessLine } from '@/components/area/access-line';
 import { AreaRow } from '@/components/area/area-row';
 import { describeRatingLine } from '@/components/area/rating-line';
@@ -27,6 +27,7 @@ export function AreaPreview({ area, onClose }: AreaPreviewProps): ReactElement {
 
   useFocusEffect(
     useCallback(() => {
+      if (Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         onClose();
         return true;

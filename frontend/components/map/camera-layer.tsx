@@ -1,5 +1,6 @@
 import type { Camera } from '@ferngate/domain/projection';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { getCameraTransform } from '@/lib/camera-motion';
 
@@ -27,7 +28,10 @@ export function CameraLayer({
     <Animated.View
       pointerEvents="box-none"
       style={[{ position: 'absolute', ...edges }, animatedStyle]}>
-      {children}
+      {/* A phone composites every view. A browser repaints on each frame without this hint. */}
+      <View pointerEvents="box-none" className="flex-1 web:will-change-transform">
+        {children}
+      </View>
     </Animated.View>
   );
 }

@@ -26,8 +26,6 @@ export interface MapSurfaceHandle {
   /** Moves to `position` at the current scale. */
   showPosition: (position: LatLon) => void;
   zoomBy: (factor: number, centre?: LatLon) => void;
-  /** Null before the first layout. */
-  getCentre: () => LatLon | null;
 }
 
 interface MapSurfaceProps extends Partial<
@@ -71,7 +69,6 @@ export function MapSurface({
     showBbox,
     showPosition: (position) => zoomBy(1, position),
     zoomBy,
-    getCentre: () => projection?.centre ?? null,
   }));
 
   const reportProjection = useEffectEvent((changed: Projection) => onProjectionChange?.(changed));

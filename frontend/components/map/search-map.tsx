@@ -1,5 +1,4 @@
 import { toLatLon } from '@ferngate/domain/geometry';
-import { PAGE_SIZE } from '@ferngate/domain/limits';
 import { encloseCircle, enclosePositions } from '@ferngate/domain/projection';
 import type { AreaCard } from '@ferngate/domain/schemas/area';
 import type { Bbox } from '@ferngate/domain/schemas/geometry';
@@ -11,13 +10,17 @@ import { AreaMap } from './area-map';
 
 const WORLD_BBOX: Bbox = [-170, -60, 190, 75];
 const MIN_RADIUS_M = 1000;
+// Framing more would shrink most outlines below the size of their markers.
+const FRAMED_RESULT_COUNT = 6;
 
-/** Frames the centre and the first page of results, or the whole radius if there are none. */
+/** Frames the centre and the first results, or the whole radius if there are none. */
 function frameSearch({ centre, radiusKm }: AreaSearch, results: AreaCard[]): Bbox {
   if (results.length === 0) return encloseCircle(centre, radiusKm * 1000);
 
   const [west, south, east, north] = encloseCircle(centre, MIN_RADIUS_M);
-  const vertices = results.slice(0, PAGE_SIZE).flatMap((card) => card.sketch.map(toLatLon));
+  const vertices = results
+    .slice(0, FRAMED_RESULT_COUNT)
+    .flatMap((card) => card.sketch.map(toLatLon));
   return enclosePositions([toLatLon([west, south]), toLatLon([east, north]), ...vertices]);
 }
 
