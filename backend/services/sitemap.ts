@@ -1,6 +1,6 @@
-import { between } from 'drizzle-orm';
+import { and, between, eq, sum } from 'drizzle-orm';
 import type { Executor } from '../db/client';
-import { areaSearch } from '../db/schema/area-index';
+import { areaCells, areaSearch } from '../db/schema/area-index';
 
 // The protocol allows 50,000 URLs in a sitemap. Ids are random, so shards stay near their mean.
 const MAX_SHARD_SIZE = 50_000;
@@ -18,8 +18,13 @@ export function listShardPrefixes(areaCount: number): string[] {
   return prefixes;
 }
 
-export function countActiveAreas(db: Executor): Promise<number> {
-  return db.$count(areaSearch);
+/** Reads the map's count for the whole world, since counting the rows takes a scan. */
+export async function countActiveAreas(db: Executor): Promise<number> {
+  const rows = await db
+    .select({ areaCount: sum(areaCells.areaCount) })
+    .from(areaCells)
+    .where(and(eq(areaCells.zoom, 0), eq(areaCells.flags, 0)));
+  return Number(rows[0]?.areaCount ?? 0);
 }
 
 export async function listActiveAreaIds(db: Executor, prefix: string): Promise<string[]> {

@@ -1,5 +1,5 @@
-import { formatCount, formatDistance, formatRating, formatSize } from '@ferngate/domain/format';
-import { AREA_TYPE_LABELS, ENTRANCE_KIND_LABELS, getEntranceName } from '@ferngate/domain/labels';
+import { formatAccess, formatCount, formatRating, formatSize } from '@ferngate/domain/format';
+import { AREA_TYPE_LABELS, ENTRANCE_KIND_LABELS } from '@ferngate/domain/labels';
 import { buildSketchPath } from '@ferngate/domain/projection';
 import type { AreaCard, AreaSummary } from '@ferngate/domain/schemas/area';
 import type { JSX } from 'hono/jsx/jsx-runtime';
@@ -33,10 +33,7 @@ export function RatingLine({
 function AccessLine({ area }: { area: AreaCard }): JSX.Element {
   return (
     <p class="muted row">
-      <span>
-        {formatDistance(area.distanceM)}
-        {area.nearestEntrance && ` to ${getEntranceName(area.nearestEntrance)}`}
-      </span>
+      <span>{formatAccess(area)}</span>
       {area.entranceKinds.map((kind) => (
         <Icon name={ENTRANCE_KIND_LABELS[kind].icon} label={ENTRANCE_KIND_LABELS[kind].text} />
       ))}

@@ -92,6 +92,7 @@ export function Layout({
               </a>
             )}
           </nav>
+          <p class="frame muted">Place names: GeoNames and © OpenStreetMap contributors</p>
         </footer>
       </body>
     </html>

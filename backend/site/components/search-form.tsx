@@ -6,8 +6,6 @@ import type { SearchFields } from '../explore';
 import { Icon, type IconName } from './icon';
 import { TextField } from './text-field';
 
-const FILTER_FIELD_NAMES = ['types', 'facts', 'parkingOnly', 'transitOnly'];
-
 interface SelectFieldProps {
   name: string;
   label: string;
@@ -68,14 +66,25 @@ const CHIP_GROUPS: Record<string, ChipOption[]> = {
   })),
 };
 
+function isChecked(fields: SearchFields, name: string, value: string): boolean {
+  return fields[name]?.split(',').includes(value) ?? false;
+}
+
+function listActiveFilters(fields: SearchFields): string[] {
+  const options = Object.values(CHIP_GROUPS).flat();
+  return [
+    ...options.filter(({ name, value }) => isChecked(fields, name, value)).map(({ text }) => text),
+    ...(Number(fields.minRating) > 0 ? [`Rated ${fields.minRating} or more`] : []),
+    ...(fields.sort === 'rating' ? ['Best rated first'] : []),
+  ];
+}
+
 interface SearchFormProps {
   fields: SearchFields;
   error?: ErrorBody;
 }
 
 export function SearchForm({ fields, error }: SearchFormProps): JSX.Element {
-  const hasFilters =
-    FILTER_FIELD_NAMES.some((name) => fields[name]) || Number(fields.minRating) > 0;
   const placeError = error?.field === 'place' ? error.message : undefined;
   const queryError = error?.field === 'query' ? error.message : undefined;
 
@@ -124,8 +133,8 @@ export function SearchForm({ fields, error }: SearchFormProps): JSX.Element {
           {error.message}
         </p>
       )}
-      <details open={hasFilters}>
-        <summary>Filters</summary>
+      <details>
+        <summary>{['Filters', ...listActiveFilters(fields)].join(' · ')}</summary>
         <div class="stack">
           {Object.entries(CHIP_GROUPS).map(([legend, options]) => (
             <fieldset class="row">
@@ -136,7 +145,7 @@ export function SearchForm({ fields, error }: SearchFormProps): JSX.Element {
                     type="checkbox"
                     name={name}
                     value={value}
-                    checked={fields[name]?.split(',').includes(value)}
+                    checked={isChecked(fields, name, value)}
                   />
                   <Icon name={icon} />
                   {text}

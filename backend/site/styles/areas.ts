@@ -66,10 +66,10 @@ summary { padding-block: 0.75rem; color: var(--primary); font-size: 0.875rem; fo
   main { padding-block: 0; }
   .site-footer, .link, .screen-only { display: none; }
   .area { gap: 1rem; }
-  .figure { width: auto; height: 85mm; margin-inline: auto; }
+  .figure { width: auto; height: 80mm; margin-inline: auto; }
   .user-text { white-space: normal; }
-  .entrances { columns: 2; }
-  .entrances:has(> :nth-child(17)) { columns: 4; zoom: 0.7; }
+  .entrances { columns: 3; }
+  .entrances:has(> :nth-child(17)) { columns: 5; zoom: 0.65; }
   .entrances > .entrance { border: 0; padding-block: 0.25rem; break-inside: avoid; }
 }
 `;

@@ -49,7 +49,8 @@ main { flex: 1; padding-block: 1rem 3rem; }
 .user-text { white-space: pre-line; }
 .prose { max-width: 42rem; }
 .prose h2 { margin-top: 1rem; }
-.prose li + li { margin-top: 0.5rem; }
+:is(.prose, .notice) :is(ul, ol) { padding-left: 1.25rem; }
+:is(.prose, .notice) li + li { margin-top: 0.5rem; }
 .icon { flex: none; width: 1.2em; height: 1.2em; vertical-align: -0.22em; fill: currentColor; }
 .visually-hidden { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
 .card { border: 1px solid var(--border); border-radius: 16px; padding: 1rem; background: var(--card); }
@@ -70,6 +71,11 @@ main { flex: 1; padding-block: 1rem 3rem; }
 .field input, .field select {
   width: 100%; min-height: 48px; border: 1px solid var(--muted-foreground); border-radius: 12px;
   padding: 0.5rem 0.75rem; background: var(--card); color: inherit; font: inherit;
+}
+.field select {
+  appearance: none; padding-right: 1.75rem;
+  background: conic-gradient(from -45deg at 50% 100%, currentColor 90deg, transparent 0)
+    right 0.75rem center / 10px 5px no-repeat var(--card);
 }
 .field [aria-invalid='true'] { border-color: var(--destructive); }
 ::placeholder { color: var(--muted-foreground); }
