@@ -22,7 +22,7 @@ interface Motion {
   frameId: number;
 }
 
-export interface DragReorder<Item> {
+interface DragReorder<Item> {
   drag: Drag<Item> | null;
   /** The dragged row's distance from the top of the list's viewport. */
   dragTop: SharedValue<number>;

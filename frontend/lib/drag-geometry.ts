@@ -2,7 +2,7 @@ const EDGE_HEIGHT = 72;
 /** In points per millisecond, reached at the list's edge. */
 const MAX_SCROLL_SPEED = 1.2;
 
-export interface RowLayout {
+interface RowLayout {
   y: number;
   height: number;
 }

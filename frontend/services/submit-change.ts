@@ -5,7 +5,7 @@ import { isRatingChange, type Change } from '@/services/outbox/change';
 import type { Delivery } from '@/services/outbox/outbox';
 import { runAsMember } from '@/services/require-member';
 
-export type SubmitOutcome = Delivery | 'cancelled';
+type SubmitOutcome = Delivery | 'cancelled';
 
 async function addExpectedSummary(change: Change): Promise<Change> {
   if (!isRatingChange(change)) return change;

@@ -12,7 +12,7 @@ const ratingFields = {
 };
 
 /** What a list row shows of an area. */
-export const areaPreviewSchema = areaSummarySchema.omit({ status: true });
+const areaPreviewSchema = areaSummarySchema.omit({ status: true });
 export type AreaPreview = z.infer<typeof areaPreviewSchema>;
 
 // Text has no length rule here: the server refuses it with a reason, and it stays readable.

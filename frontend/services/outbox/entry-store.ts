@@ -26,7 +26,7 @@ export function getEntryKey(entry: OutboxEntry): StorageKey {
   return `${getOutboxPrefix(entry.userId)}${entry.sequence}`;
 }
 
-export function isSameEntry(first: OutboxEntry, second: OutboxEntry): boolean {
+function isSameEntry(first: OutboxEntry, second: OutboxEntry): boolean {
   return first.sequence === second.sequence && first.userId === second.userId;
 }
 

@@ -1,5 +1,5 @@
 /** The first segment of a key. It decides the quota, eviction, and what sign-out clears. */
-export type StorageSection = 'device' | 'member' | 'outbox' | 'favourites' | 'trips' | 'cache';
+type StorageSection = 'device' | 'member' | 'outbox' | 'favourites' | 'trips' | 'cache';
 export type StorageKey = `${StorageSection}/${string}`;
 
 /** Android cannot read a row above 2 MB. */
