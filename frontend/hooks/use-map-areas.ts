@@ -2,6 +2,7 @@ import type { Projection } from '@ferngate/domain/projection';
 import type { AreaCard } from '@ferngate/domain/schemas/area';
 import type { Bbox } from '@ferngate/domain/schemas/geometry';
 import type { MapArea, Viewport } from '@ferngate/domain/schemas/search';
+import { useIsFocused } from '@react-navigation/native';
 import { mergeCrowdedClusters } from '@/components/map/clusters';
 import { useFilterStore } from '@/store/filter-store';
 import { useOnline } from './use-online';
@@ -21,10 +22,11 @@ function toMapArea(card: AreaCard): MapArea {
 /** Loads what the Search filters leave in the viewport. Until then, shows `searchResults`. */
 export function useMapAreas(projection: Projection | null, searchResults: AreaCard[]): MapAreas {
   const { radiusKm, sort, ...filter } = useFilterStore((state) => state.filter);
+  const isFocused = useIsFocused();
   const isOnline = useOnline();
   const bbox = projection?.bbox.map((degrees) => Number(degrees.toFixed(BBOX_DECIMALS)));
   const { viewport, isFetching, error, refetch } = useViewport(
-    bbox ? { ...filter, bbox: bbox as Bbox } : null
+    bbox && isFocused ? { ...filter, bbox: bbox as Bbox } : null
   );
 
   const areas = viewport?.areas ?? searchResults.map(toMapArea);

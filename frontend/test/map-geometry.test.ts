@@ -8,6 +8,8 @@ import { formatClusterCount, mergeCrowdedClusters } from '@/components/map/clust
 import { findMarkerAt, layOutMarkers } from '@/components/map/marker-layout';
 import { panCamera, zoomCamera } from '@/lib/camera-motion';
 import type { MapMarker } from '@/types/map-view';
+import { getWorldLayers } from '../../dev/app/map/natural-earth';
+import { buildShapesPath } from '../../dev/app/map/shape-path';
 
 const SIZE = { width: 390, height: 600 };
 const PROJECTION = fitProjection([9.4, 47, 9.6, 47.2], SIZE);
@@ -93,5 +95,21 @@ describe('clusters', () => {
     [999_999, '1M'],
   ])('a count of %d reads %s', (count, expected) => {
     expect(formatClusterCount(count)).toBe(expected);
+  });
+});
+
+describe('the local map', () => {
+  const { land } = getWorldLayers('coarse');
+
+  test('draws land on both sides of the 180th meridian', () => {
+    const path = buildShapesPath(land, 'ring', fitProjection([175, 65, -175, 70], SIZE));
+    const xValues = (path.match(/-?[\d.]+(?=,)/g) ?? []).map(Number);
+
+    expect(Math.min(...xValues)).toBeLessThan(0);
+    expect(Math.max(...xValues)).toBeGreaterThan(SIZE.width);
+  });
+
+  test('draws no land in the open ocean at the latitude of an island on that meridian', () => {
+    expect(buildShapesPath(land, 'ring', fitProjection([-25, -18, -23, -15], SIZE))).toBe('');
   });
 });

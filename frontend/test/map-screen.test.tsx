@@ -8,6 +8,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { navigationRef } from '@/app/navigation-ref';
 import { setPlace, updateFilter } from '@/store/filter-store';
 import type { MapViewProps } from '@/types/map-view';
+import { LocalMapView } from '../../dev/app/map/local-map-view';
 import { createArea, createUser, VADUZ } from './support/fixtures';
 import { pressButton, renderApp } from './support/render';
 
@@ -39,8 +40,11 @@ test('asks for a place when there is neither a map nor a search centre', async (
   expect(await screen.findByRole('button', { name: 'Pick a place' })).toBeVisible();
 });
 
-test('a marker opens the area’s preview', async () => {
-  await renderMap();
+test.each([
+  ['plain paper', undefined],
+  ['the local map', LocalMapView],
+])('a marker on %s opens the area’s preview', async (_name, MapView) => {
+  await renderMap({ MapView });
 
   await pressButton(MARKER_NAME);
 
