@@ -38,7 +38,7 @@ export function AreaPage({
       canonicalPath={path}
       structuredData={buildAreaStructuredData(area, PUBLIC_URL + path)}>
       <article class={`area type-${area.type}`}>
-        <div class="stack">
+        <div class="stack overview">
           <AreaFigure area={area} />
           <h1 dir="auto">{area.name}</h1>
           <RatingLine area={area} sizeM2={area.sizeM2} />

@@ -79,8 +79,8 @@ export function PrivacyPage(): JSX.Element {
         <p>
           The app keeps your sign-in token in the phone’s secure storage. To work offline, it also
           stores your filters, recent places and searches, the areas you viewed, your account
-          details, favourites, saved trips, drafts and unsent changes. Signing out removes what
-          belongs to your account.
+          details, favourites, saved trips, drafts and unsent changes. Signing out removes all but
+          your filters, recent places and saved trips.
         </p>
 
         <h2>Other companies</h2>

@@ -62,14 +62,17 @@ summary { padding-block: 0.75rem; color: var(--primary); font-size: 0.875rem; fo
 @page { margin: 12mm; }
 @media print {
   :root { font-size: 9pt; print-color-adjust: exact; }
-  body { display: block; min-height: 0; background: none; }
+  body { display: block; min-height: 0; background: none; line-height: 1.3; }
   main { padding-block: 0; }
   .site-footer, .link, .screen-only { display: none; }
   .area { gap: 1rem; }
-  .figure { width: auto; height: 80mm; margin-inline: auto; }
+  .overview { display: flow-root; }
+  .overview > * { margin-bottom: 0.5rem; }
+  .figure { float: right; width: 115mm; margin-left: 1.5rem; }
+  .chip { min-height: 0; }
   .user-text { white-space: normal; }
-  .entrances { columns: 3; }
-  .entrances:has(> :nth-child(17)) { columns: 5; zoom: 0.65; }
+  .entrances { columns: 3; padding-block: 0.5rem; }
+  .entrances:has(> :nth-child(17)) { columns: 4; zoom: 0.7; }
   .entrances > .entrance { border: 0; padding-block: 0.25rem; break-inside: avoid; }
 }
 `;
