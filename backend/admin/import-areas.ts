@@ -2,13 +2,15 @@ import type { AreaType } from '@ferngate/domain/schemas/area';
 import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../db/client';
 import { areas } from '../db/schema/areas';
-import { cleanText } from './clean-text';
+import { cleanText, convertHtmlToText } from './clean-text';
 import { CommandError } from './command-error';
 import { extractPolygons, extractTrackPolygons } from './feature-geometry';
 import { chooseField, chooseNameField, createNameFieldError } from './gdal/choices';
+import type { InputFormat } from './gdal/formats';
 import { openVectorFile, type VectorFile, type VectorFileOptions } from './gdal/vector-file';
 import { createTally, formatSkips, type ImportReport, type Tally } from './report';
 import { READ_PROGRESS, runImport } from './run-import';
+import { assignAreaIds } from './staging/area-matching';
 import { createAreaStager, NO_NAME_REASON } from './staging/area-staging';
 import { writeStagedAreas } from './staging/area-writes';
 import {
@@ -29,6 +31,12 @@ export interface AreaImportOptions extends VectorFileOptions {
   credit?: string;
 }
 
+/** KML defines a description as HTML. In the other formats it is plain text. */
+function parseDescription(text: string, format: InputFormat): string {
+  if (HTML_TABLE_PATTERN.test(text)) return '';
+  return format.name === 'KML' ? convertHtmlToText(text) : text;
+}
+
 async function stageFeatures(
   tx: Transaction,
   file: VectorFile,
@@ -47,7 +55,7 @@ async function stageFeatures(
       sourceId: cleanText(idField && properties[idField]) || null,
       name: cleanText(properties[nameField]),
       type: options.type,
-      description: HTML_TABLE_PATTERN.test(description) ? '' : description,
+      description: parseDescription(description, file.format),
       facts: [],
       alternateNames: [],
       polygons: extractOutline(geometry),
@@ -82,6 +90,7 @@ export async function importAreas(db: Database, options: AreaImportOptions): Pro
     await createChangedAreasTable(tx);
     await stageFeatures(tx, file, options, tallies.areas);
     options.onProgress?.('Storing areas', READ_PROGRESS);
+    await assignAreaIds(tx, source, tallies.areas);
     await writeStagedAreas(tx, source, tallies);
     options.onProgress?.('Indexing', 0.8);
     await indexChangedAreas(tx);

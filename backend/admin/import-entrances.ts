@@ -32,6 +32,7 @@ import {
 } from './staging/entrance-writes';
 
 const MAX_ROUNDING_SHIFT_M = 1;
+const MAX_UNLABELLED_SHIFT_M = 50;
 
 export interface EntranceImportOptions extends VectorFileOptions {
   source: string;
@@ -40,12 +41,15 @@ export interface EntranceImportOptions extends VectorFileOptions {
   areaIdField?: string;
 }
 
+// A generated label, such as "North gate", fits any entrance on that side of an area.
+const HAS_SAME_LABEL = sql`(stored.kind, stored.label) = (staged.kind, staged.label)
+  and (staged.has_own_label or ${ENTRANCE_SHIFT_M} <= ${MAX_UNLABELLED_SHIFT_M})`;
+
 // Two files of one source may both number their rows from 1, so an id alone identifies nothing.
 const MATCH_CONDITIONS = [
   sql`stored.kind = staged.kind and ${ENTRANCE_SHIFT_M} <= ${MAX_ROUNDING_SHIFT_M}`,
   sql`stored.source_id = staged.source_id and (
-    (stored.kind, stored.label) = (staged.kind, staged.label) or ${IS_DUPLICATE_ENTRANCE}
-    or ${ENTRANCE_SHIFT_M} <= ${MAX_ROUNDING_SHIFT_M})`,
+    ${HAS_SAME_LABEL} or ${IS_DUPLICATE_ENTRANCE} or ${ENTRANCE_SHIFT_M} <= ${MAX_ROUNDING_SHIFT_M})`,
   sql`stored.label = staged.label and ${IS_DUPLICATE_ENTRANCE}`,
 ];
 

@@ -1,5 +1,5 @@
 import type { Database } from '../db/client';
-import { deriveEntrances } from './osm/derive-entrances';
+import { deriveEntrances, writeDerivedEntrances } from './osm/derive-entrances';
 import {
   checkExtract,
   isUnsortedExtractError,
@@ -10,6 +10,7 @@ import { stageExtract } from './osm/stage-extract';
 import { writeOsmPlaces } from './osm/write-places';
 import { createTally, type ImportReport } from './report';
 import { READ_PROGRESS, runImport, type ImportOptions } from './run-import';
+import { assignAreaIds } from './staging/area-matching';
 import { writeStagedAreas } from './staging/area-writes';
 import {
   createChangedAreasTable,
@@ -48,10 +49,13 @@ function importElements(
     await stageExtract(tx, elements, tallies.areas);
     options.onProgress?.('Storing places', READ_PROGRESS);
     await writeOsmPlaces(tx, OSM_SOURCE.name, tallies.places);
-    options.onProgress?.('Storing areas', 0.65);
-    await writeStagedAreas(tx, OSM_SOURCE, tallies);
+    options.onProgress?.('Matching areas', 0.65);
+    await assignAreaIds(tx, OSM_SOURCE, tallies.areas);
     options.onProgress?.('Deriving entrances', 0.7);
-    await deriveEntrances(tx, OSM_SOURCE.name, tallies.entrances);
+    await deriveEntrances(tx);
+    options.onProgress?.('Storing areas', 0.85);
+    await writeStagedAreas(tx, OSM_SOURCE, tallies);
+    await writeDerivedEntrances(tx, OSM_SOURCE.name, tallies.entrances);
     options.onProgress?.('Indexing', 0.9);
     await indexChangedAreas(tx);
     return { ...tallies, coverage: await measureEntranceCoverage(tx, OSM_SOURCE.name) };

@@ -2,13 +2,14 @@ import { createReadStream } from 'node:fs';
 import type { PlaceRecord } from '@ferngate/domain/places';
 import { latLonSchema, parseDecimal } from '@ferngate/domain/schemas/common';
 import type { Database } from '../db/client';
+import { PLACE_BATCH_SIZE } from '../services/place-writes';
 import { cleanText } from './clean-text';
 import { CommandError } from './command-error';
 import { getCountryName } from './country-names';
 import { checkInputFile, readLines, readZipEntries } from './input-file';
 import { createTally, recordSkip, type ImportReport, type Tally } from './report';
 import { runImport, type ImportOptions } from './run-import';
-import { parsePopulation, PLACE_BATCH_SIZE, writePlaceBatches } from './staging/place-batches';
+import { parsePopulation, writePlaceBatches } from './staging/place-batches';
 
 const COLUMN_COUNT = 19;
 const COLUMN_INDEXES = {

@@ -4,7 +4,7 @@ import { max, min, sql } from 'drizzle-orm';
 import type { Executor } from '../db/client';
 import { places } from '../db/schema/places';
 
-const PLACE_BATCH_SIZE = 5000;
+export const PLACE_BATCH_SIZE = 5000;
 
 // Two gazetteers can put the centre of one city several kilometres apart.
 const MAX_DUPLICATE_DISTANCE_M = 7000;

@@ -41,9 +41,6 @@ export function chooseLayer(layers: Layer[], requestedName: string | undefined):
       `The file has several layers. Choose one with --layer:${formatLayers([layer, ...others])}`
     );
   }
-  if (layer.name.startsWith('-')) {
-    throw new CommandError(`Rename the layer "${layer.name}": ogr2ogr would read it as an option.`);
-  }
   return layer;
 }
 
@@ -66,7 +63,9 @@ export function chooseField(
 
 export function createNameFieldError(layer: Layer): CommandError {
   return new CommandError(
-    `Choose the field that holds the names with --name-field:${formatChoices(layer.fields)}`
+    layer.fields.length > 0
+      ? `Choose the field that holds the names with --name-field:${formatChoices(layer.fields)}`
+      : 'The layer has no fields, and so no names. A Shapefile needs its .dbf in the archive.'
   );
 }
 

@@ -25,7 +25,7 @@ const FIELD_PATTERN = /^(.+): \w+(?:\(\w+\))? \(\d+\.\d+\)/gm;
 async function listZippedShapefiles(filePath: string): Promise<string[]> {
   const datasets: string[] = [];
   for await (const entry of readZipEntries(filePath)) {
-    if (/\.shp$/i.test(entry.name)) datasets.push(`/vsizip/{${resolve(filePath)}}/${entry.name}`);
+    if (/\.shp$/i.test(entry.name)) datasets.push(`/vsizip/${resolve(filePath)}/${entry.name}`);
     if (/\.prj$/i.test(entry.name))
       assertSelfContainedCrs(await text(await entry.open()), filePath);
   }

@@ -2,7 +2,7 @@ import { CommandError } from '../command-error';
 import { checkInputFile } from '../input-file';
 import { READ_PROGRESS, type ImportOptions } from '../run-import';
 import { chooseLayer, choosePointColumns } from './choices';
-import { assertNoNulBytes, checkCsvRows } from './csv-checks';
+import { assertCsvSyntax, checkCsvRows } from './csv-checks';
 import { readFeatures, type Feature } from './features';
 import { getInputFormat, toOpenOptionArgs, type InputFormat } from './formats';
 import { listLayers, type Layer } from './layers';
@@ -42,8 +42,27 @@ function buildSourceArgs(format: InputFormat, layer: Layer, options: VectorFileO
     ...(format.name === 'GeoPackage' ? ['-preserve_fid'] : []),
     ...(options.where ? ['-where', options.where] : []),
     layer.dataset,
-    layer.name,
   ];
+}
+
+/** Omits the name of a dataset's only layer, which is often its file name and may start with "-". */
+function buildLayerArgs(layer: Layer, layers: Layer[]): string[] {
+  if (layers.filter(({ dataset }) => dataset === layer.dataset).length === 1) return [];
+  if (layer.name.startsWith('-')) {
+    throw new CommandError(`Rename the layer "${layer.name}": ogr2ogr would read it as an option.`);
+  }
+  return [layer.name];
+}
+
+function filterGpxLayers(layers: Layer[], names: string[]): Layer[] {
+  const usableLayers = layers.filter(
+    (layer) => names.includes(layer.name) && layer.featureCount > 0
+  );
+  if (usableLayers.length > 0) return usableLayers;
+  throw new CommandError(
+    `The file has no ${names.join(' or ')}. import-areas reads the tracks or routes of a GPX ` +
+      'file, and import-entrances reads its waypoints.'
+  );
 }
 
 async function* trackProgress(
@@ -75,18 +94,16 @@ export async function openVectorFile(
   options.onProgress?.('Inspecting the file', 0);
   await checkInputFile(filePath);
   const format = getInputFormat(filePath);
-  if (format.name === 'CSV') await assertNoNulBytes(filePath);
+  if (format.name === 'CSV') await assertCsvSyntax(filePath);
   const layers = await listLayers(filePath, format);
   const layer = chooseLayer(
-    format.name === 'GPX'
-      ? layers.filter(({ name }) => GPX_LAYER_NAMES[content].includes(name))
-      : layers,
+    format.name === 'GPX' ? filterGpxLayers(layers, GPX_LAYER_NAMES[content]) : layers,
     options.layer
   );
 
   const features = readFeatures(
     {
-      args: buildSourceArgs(format, layer, options),
+      args: [...buildSourceArgs(format, layer, options), ...buildLayerArgs(layer, layers)],
       drivers: format.drivers,
       filePath,
       failureMessage: `Cannot read the features of ${filePath}.`,

@@ -30,13 +30,21 @@ async function* readSelectedEntrances(tx: Transaction): AsyncGenerator<AreaEntra
   }
 }
 
+/** Stages the entrances of every area in `staged_areas`. This is the slow part, and locks no area. */
+export function deriveEntrances(tx: Transaction): Promise<void> {
+  return stageEntrances(tx, readSelectedEntrances(tx));
+}
+
 /** Replaces the derived entrances of every area in `staged_areas`, keeping the ids of those that remain. */
-export async function deriveEntrances(
+export async function writeDerivedEntrances(
   tx: Transaction,
   sourceName: string,
   tally: Tally
 ): Promise<void> {
-  await stageEntrances(tx, readSelectedEntrances(tx));
+  // An area that `writeStagedAreas` skipped keeps its old outline, and so its old entrances.
+  await tx.execute(sql`
+    delete from staged_entrances staged
+    where not exists (select from staged_areas where area_id = staged.area_id)`);
   const source = {
     name: sourceName,
     matchConditions: [

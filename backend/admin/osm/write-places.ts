@@ -2,11 +2,12 @@ import type { PlaceRecord } from '@ferngate/domain/places';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
+import { PLACE_BATCH_SIZE } from '../../services/place-writes';
 import { cleanText } from '../clean-text';
 import { getCountryName } from '../country-names';
 import type { Tally } from '../report';
 import { readBatches } from '../staging/batches';
-import { parsePopulation, PLACE_BATCH_SIZE, writePlaceBatches } from '../staging/place-batches';
+import { parsePopulation, writePlaceBatches } from '../staging/place-batches';
 import { listAlternateNames, type Tags } from './tags';
 
 const COUNTRY_ADMIN_LEVEL = '2';

@@ -55,7 +55,7 @@ async function matchAreas(tx: Transaction, condition: SQL): Promise<void> {
 }
 
 /** Sets `area_id` on each staged area that an earlier import of the same source stored. */
-export async function matchStoredAreas(tx: Transaction, source: AreaSource): Promise<void> {
+async function matchStoredAreas(tx: Transaction, source: AreaSource): Promise<void> {
   await tx.execute(sql`create index on staged_areas (area_id)`);
   const hasSameId = sql`stored.source = ${source.name} and stored.source_id = staged.source_id`;
   const isNearbyInSource = sql`${IS_NEARBY} and ${toSourceFilterSql('stored', source.name)}`;
@@ -72,7 +72,7 @@ export async function matchStoredAreas(tx: Transaction, source: AreaSource): Pro
 }
 
 /** Skips each new area that another source or a member already has, whatever its status. */
-export async function skipCrossSourceDuplicates(
+async function skipCrossSourceDuplicates(
   tx: Transaction,
   source: AreaSource,
   tally: Tally
@@ -93,4 +93,16 @@ export async function skipCrossSourceDuplicates(
     returning staged_areas.position, format('%s (as %s, from %s)',
       staged_areas.name, duplicate.name, coalesce(duplicate.source, 'a member')) as name`;
   await skipStagedRows(tx, tally, 'duplicate of an area from another source', deletion);
+}
+
+/** Gives each staged area its stored id or a new one, unless it is a duplicate. Locks no area. */
+export async function assignAreaIds(
+  tx: Transaction,
+  source: AreaSource,
+  tally: Tally
+): Promise<void> {
+  await matchStoredAreas(tx, source);
+  await skipCrossSourceDuplicates(tx, source, tally);
+  await tx.execute(sql`update staged_areas set area_id = gen_random_uuid() where area_id is null`);
+  await tx.execute(sql`analyze staged_areas (area_id)`);
 }

@@ -9,7 +9,7 @@ import { truncateText } from '../clean-text';
 import { isPositionInRange, OUT_OF_RANGE_REASON } from '../feature-geometry';
 import { recordSkip, type Tally } from '../report';
 import { createBatchInserter } from './batches';
-import { skipStagedRows } from './sql-helpers';
+import { skipRowsByReason } from './sql-helpers';
 
 export const NO_NAME_REASON = 'no name';
 
@@ -66,24 +66,26 @@ function buildInsert(rowsJson: string): SQL {
     ), ST_GeomFromGeoJSON(outline) as geometry`;
 }
 
-/** Joins features with one id and one name into one area, and clears an id that is not unique. */
+/**
+ * Clears an id that several names share, such as the 0 that ArcGIS gives every feature. Then joins
+ * the features that still share an id, as the parts of one area.
+ */
 async function resolveRepeatedIds(tx: Transaction): Promise<void> {
   await tx.execute(sql`
+    update staged_areas set source_id = null where source_id in (
+      select source_id from staged_areas group by source_id having min(name) <> max(name))`);
+  await tx.execute(sql`
     with repeated as (
-      select source_id, name, min(position) as first_position from staged_areas
-      where source_id is not null group by source_id, name having count(*) > 1
+      select source_id, min(position) as first_position from staged_areas
+      group by source_id having count(*) > 1
     ), later_parts as (
       delete from staged_areas staged using repeated
-      where (staged.source_id, staged.name) = (repeated.source_id, repeated.name)
-        and position > first_position
+      where staged.source_id = repeated.source_id and position > first_position
       returning first_position, geometry
     )
     update staged_areas set geometry = ST_ForcePolygonCCW(ST_Union(geometry, later_geometry))
     from (select first_position, ST_Union(geometry) as later_geometry from later_parts group by 1) parts
     where position = first_position`);
-  await tx.execute(sql`
-    update staged_areas set source_id = null
-    where source_id in (select source_id from staged_areas group by source_id having count(*) > 1)`);
 }
 
 async function skipUnusableOutlines(tx: Transaction, tally: Tally): Promise<void> {
@@ -96,14 +98,12 @@ async function skipUnusableOutlines(tx: Transaction, tally: Tally): Promise<void
       select unnest((array_agg(position order by position))[2:]) from staged_areas
       group by search_name, md5(ST_AsBinary(geometry)) having count(*) > 1)`,
   };
-  for (const [reason, condition] of Object.entries(conditionsByReason)) {
-    await skipStagedRows(
-      tx,
-      tally,
-      reason,
-      sql`delete from staged_areas where ${condition} returning position, name`
-    );
-  }
+  await skipRowsByReason(
+    tx,
+    tally,
+    { table: sql`staged_areas`, name: sql`name` },
+    conditionsByReason
+  );
 }
 
 /** Creates the table `staged_areas`, which after `finish` holds only areas that can be stored. */

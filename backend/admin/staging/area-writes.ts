@@ -1,10 +1,10 @@
 import { MAX_ENTRANCE_DISTANCE_M } from '@ferngate/domain/limits';
 import { sql, type SQL } from 'drizzle-orm';
-import { getFirstRow, type Transaction } from '../../db/client';
+import type { Transaction } from '../../db/client';
 import type { Tally } from '../report';
-import { matchStoredAreas, skipCrossSourceDuplicates, type AreaSource } from './area-matching';
+import type { AreaSource } from './area-matching';
 import { lockAreas, runTrackedWrite } from './changed-areas';
-import { skipStagedRows, toDistanceSql, toRowPointSql } from './sql-helpers';
+import { skipRowsByReason, toDistanceSql, toRowPointSql } from './sql-helpers';
 
 const IMPORTED_COLUMNS = [
   'name',
@@ -39,14 +39,12 @@ async function skipProtectedAreas(tx: Transaction, tally: Tally): Promise<void> 
     [`new outline is over ${MAX_ENTRANCE_DISTANCE_M} m from a member’s entrance`]: sql`exists (
       select from entrances where entrances.source is null and ${IS_STRANDED})`,
   };
-  for (const [reason, condition] of Object.entries(conditionsByReason)) {
-    await skipStagedRows(
-      tx,
-      tally,
-      reason,
-      sql`delete from staged_areas staged where ${condition} returning position, name`
-    );
-  }
+  await skipRowsByReason(
+    tx,
+    tally,
+    { table: sql`staged_areas staged`, name: sql`name` },
+    conditionsByReason
+  );
 }
 
 /** Clears each stored id that the file now gives to another area, since ids are unique. */
@@ -87,14 +85,12 @@ function removeStrandedEntrances(tx: Transaction): Promise<number> {
   return runTrackedWrite(tx, write);
 }
 
-/** Stores `staged_areas`. Each row that remains there has the `area_id` of an active area. */
+/** Stores `staged_areas` after `assignAreaIds`, and leaves only the rows of active areas there. */
 export async function writeStagedAreas(
   tx: Transaction,
   source: AreaSource,
   { areas, entrances }: { areas: Tally; entrances: Tally }
 ): Promise<void> {
-  await matchStoredAreas(tx, source);
-  await skipCrossSourceDuplicates(tx, source, areas);
   await lockAreas(
     tx,
     sql`select stored.id from staged_areas staged, areas stored where ${toIsChangedSql(source)}`
@@ -104,10 +100,6 @@ export async function writeStagedAreas(
   await releaseReassignedIds(tx, source);
   areas.updated = await updateAreas(tx, source);
   entrances.removed += await removeStrandedEntrances(tx);
-  await tx.execute(sql`update staged_areas set area_id = gen_random_uuid() where area_id is null`);
-  await tx.execute(sql`analyze staged_areas (area_id)`);
   areas.added = await insertAreas(tx, source);
-
-  const { rows } = await tx.execute<{ count: number }>(sql`select count(*)::int from staged_areas`);
-  areas.unchanged = getFirstRow(rows).count - areas.added - areas.updated;
+  areas.unchanged = (await tx.$count(sql`staged_areas`)) - areas.added - areas.updated;
 }

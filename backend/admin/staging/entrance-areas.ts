@@ -5,7 +5,7 @@ import type { Tally } from '../report';
 import { createBatchInserter, readBatches, type BatchInserter } from './batches';
 import type { AreaEntrances, ImportedEntrance } from './entrance-writes';
 import {
-  skipStagedRows,
+  skipRowsByReason,
   toDistanceSql,
   toRowPointSql,
   toSearchBoxSql,
@@ -67,14 +67,12 @@ export async function assignPointsToAreas(
       select unnest((array_agg(position order by position))[2:]) from file_points
       group by area_id, kind, lat, lon having count(*) > 1)`,
   };
-  for (const [reason, skipCondition] of Object.entries(conditionsByReason)) {
-    await skipStagedRows(
-      tx,
-      tally,
-      reason,
-      sql`delete from file_points where ${skipCondition} returning position, label as name`
-    );
-  }
+  await skipRowsByReason(
+    tx,
+    tally,
+    { table: sql`file_points`, name: sql`label` },
+    conditionsByReason
+  );
 }
 
 export function readPointsByArea(tx: Transaction): AsyncIterable<AreaEntrances[]> {

@@ -2,12 +2,12 @@ import { DUPLICATE_ENTRANCE_DISTANCE_M } from '@ferngate/domain/limits';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import type { EntranceFields } from '@ferngate/domain/schemas/entrance';
 import { sql, type SQL } from 'drizzle-orm';
-import { getFirstRow, type Transaction } from '../../db/client';
+import type { Transaction } from '../../db/client';
 import type { Tally } from '../report';
 import { createBatchInserter } from './batches';
 import { lockAreas, runTrackedWrite } from './changed-areas';
 import { labelEntrances } from './entrance-labels';
-import { skipStagedRows, toDistanceSql, toRowPointSql } from './sql-helpers';
+import { skipRowsByReason, toDistanceSql, toRowPointSql } from './sql-helpers';
 
 export interface ImportedEntrance extends EntranceFields {
   sourceId: string | null;
@@ -42,19 +42,24 @@ export async function stageEntrances(
   await tx.execute(sql`
     create temporary table staged_entrances (
       position serial primary key, entrance_id uuid unique, area_id uuid, source_id text,
-      kind entrance_kind, label text, lat float8, lon float8
+      kind entrance_kind, label text, has_own_label boolean, lat float8, lon float8
     ) on commit drop`);
-  const inserter = createBatchInserter<ImportedEntrance & { areaId: string }>(
+  const inserter = createBatchInserter<ImportedEntrance & { areaId: string; hasOwnLabel: boolean }>(
     tx,
     (rowsJson) => sql`
-      insert into staged_entrances (area_id, source_id, kind, label, lat, lon)
-      select * from json_to_recordset(${rowsJson})
-        as ("areaId" uuid, "sourceId" text, kind entrance_kind, label text, lat float8, lon float8)`
+      insert into staged_entrances (area_id, source_id, kind, label, has_own_label, lat, lon)
+      select * from json_to_recordset(${rowsJson}) as (
+        "areaId" uuid, "sourceId" text, kind entrance_kind, label text, "hasOwnLabel" boolean,
+        lat float8, lon float8)`
   );
   for await (const batch of batches) {
     for (const { areaId, centre, entrances } of batch) {
-      for (const entrance of labelEntrances(entrances, centre))
-        await inserter.add({ ...entrance, areaId });
+      const rows = entrances.map((entrance) => ({
+        ...entrance,
+        areaId,
+        hasOwnLabel: entrance.label !== '',
+      }));
+      for (const row of labelEntrances(rows, centre)) await inserter.add(row);
     }
   }
   await inserter.finish();
@@ -94,12 +99,13 @@ async function skipProtectedEntrances(tx: Transaction, tally: Tally): Promise<vo
     [`duplicate of an entrance within ${DUPLICATE_ENTRANCE_DISTANCE_M} m`]: sql`entrance_id is null and exists (
       select from entrances stored where stored.area_id = staged.area_id and ${IS_DUPLICATE_ENTRANCE})`,
   };
-  for (const [reason, condition] of Object.entries(conditionsByReason)) {
-    const deletion = sql`
-      delete from staged_entrances staged where ${condition}
-      returning position, (select name from areas where id = area_id) || ': ' || label as name`;
-    await skipStagedRows(tx, tally, reason, deletion);
-  }
+  const name = sql`(select name from areas where id = area_id) || ': ' || label`;
+  await skipRowsByReason(
+    tx,
+    tally,
+    { table: sql`staged_entrances staged`, name },
+    conditionsByReason
+  );
 }
 
 /** Stores `staged_entrances`. It never changes an entrance of a member or of another source. */
@@ -136,9 +142,5 @@ export async function writeStagedEntrances(
       select area_id, lat, lon, label, kind, source_id, ${source.name} from staged_entrances
       where entrance_id is null returning area_id`
   );
-
-  const { rows } = await tx.execute<{ count: number }>(
-    sql`select count(*)::int from staged_entrances`
-  );
-  tally.unchanged = getFirstRow(rows).count - tally.added - tally.updated;
+  tally.unchanged = (await tx.$count(sql`staged_entrances`)) - tally.added - tally.updated;
 }

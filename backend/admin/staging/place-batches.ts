@@ -1,10 +1,8 @@
 import type { PlaceRecord } from '@ferngate/domain/places';
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
-import { upsertPlaces } from '../../services/place-writes';
+import { PLACE_BATCH_SIZE, upsertPlaces } from '../../services/place-writes';
 import type { Tally } from '../report';
-
-export const PLACE_BATCH_SIZE = 5000;
 
 /** Accepts a whole number with or without thousands separators, and returns null for other text. */
 export function parsePopulation(text = ''): number | null {

@@ -44,3 +44,16 @@ export async function skipStagedRows(
     from skipped`);
   recordSkips(tally, reason, getFirstRow(rows));
 }
+
+/** Skips the rows of `table` that meet each condition in turn, and lists them by `name`. */
+export async function skipRowsByReason(
+  tx: Transaction,
+  tally: Tally,
+  { table, name }: { table: SQL; name: SQL },
+  conditionsByReason: Record<string, SQL>
+): Promise<void> {
+  for (const [reason, condition] of Object.entries(conditionsByReason)) {
+    const deletion = sql`delete from ${table} where ${condition} returning position, ${name} as name`;
+    await skipStagedRows(tx, tally, reason, deletion);
+  }
+}

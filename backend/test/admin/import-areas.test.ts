@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { createPolygon, toPosition } from '@ferngate/domain/geometry';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -32,6 +32,28 @@ describe.skipIf(!HAS_GDAL)('import-areas formats', () => {
   ])('imports %s', async (fileName, ogr2ogrArgs) => {
     await importAreaFile(files.convertFile(parkPath, fileName, ...ogr2ogrArgs));
     expect(await listAreas()).toMatchObject([IMPORTED_PARK]);
+  });
+
+  test.each([
+    ['-parks.csv', 'named.csv', ['-lco', 'GEOMETRY=AS_WKT']],
+    [`parks} 'old" copy.ZIP`, 'named.shp.zip', []],
+  ])('imports a file named %s', async (fileName, convertedName, ogr2ogrArgs) => {
+    const content = await readFile(files.convertFile(parkPath, convertedName, ...ogr2ogrArgs));
+    await importAreaFile(files.writeFile(fileName, content), { crs: 'EPSG:4326' });
+    expect(await listAreas()).toMatchObject([IMPORTED_PARK]);
+  });
+
+  test.each([
+    ['described.kml', 'Oak & ash. Open daily'],
+    ['described.gpkg', '<img src="a.png">Oak &amp; <b>ash</b>.<br>Open daily'],
+  ])('reads the markup in a description of %s as %s', async (fileName, expectedDescription) => {
+    const description = '<img src="a.png">Oak &amp; <b>ash</b>.<br>Open daily';
+    const sourcePath = files.writeFile(
+      'described.geojson',
+      buildGeoJson([{ ...PARK, description }])
+    );
+    await importAreaFile(files.convertFile(sourcePath, fileName));
+    expect(await listAreas()).toMatchObject([{ description: expectedDescription }]);
   });
 
   test('imports WKT from CSV in the system that --crs names', async () => {
@@ -82,6 +104,15 @@ describe.skipIf(!HAS_GDAL)('import-areas outlines', () => {
       { idField: 'code' }
     );
     expect(await listAreas()).toMatchObject([{ sizeM2: expect.closeTo(80_000, -2) }]);
+  });
+
+  test('keeps namesakes apart when every feature has the same id', async () => {
+    await importAreaFeatures([
+      { ...PARK, Id: 0 },
+      { ...PARK, Id: 0, geometry: createSquare(offsetCentre(30_000, 0)) },
+      { name: 'Other Park', Id: 0, geometry: eastPart },
+    ]);
+    expect(await listAreas()).toHaveLength(3);
   });
 
   test('repairs an outline that crosses itself', async () => {
@@ -177,6 +208,7 @@ describe.skipIf(!HAS_GDAL)('import-areas refusals', () => {
     ['cut-after-feature.geojson', /truncated/, buildGeoJson([PARK]).slice(0, -2)],
     ['cut.zip', /not a complete zip archive/, 'PK\u0003\u0004'],
     ['cut.kml', /truncated/, '<kml xmlns="http://www.opengis.net/kml/2.2"><Document><Placemark>'],
+    ['waypoints.gpx', /no tracks or routes/, '<gpx version="1.1"><wpt lat="47" lon="9"/></gpx>'],
     ['blank.gpkg', /is empty/, ''],
     ['notes.pdf', /not in a supported format/, '%PDF'],
   ])('rejects %s with %s', async (fileName, message, content) => {

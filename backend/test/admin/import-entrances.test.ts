@@ -68,6 +68,18 @@ describe.skipIf(!HAS_GDAL)('import-entrances', () => {
     expect(await listEntrances()).toHaveLength(2);
   });
 
+  test('does not take a generated label as proof that two rows are one entrance', async () => {
+    await importEntranceFeatures([{ id: 1, geometry: createPoint(-35, 100) }]);
+    await importEntranceFeatures([{ id: 1, geometry: createPoint(35, 100) }]);
+    expect(await listEntrances()).toHaveLength(2);
+  });
+
+  test('moves an unlabelled entrance that keeps its id and stays close', async () => {
+    await importEntranceFeatures([{ id: 1, geometry: createPoint(0, 100) }]);
+    await importEntranceFeatures([{ id: 1, geometry: createPoint(30, 100) }]);
+    expect(await listEntrances()).toHaveLength(1);
+  });
+
   test('adds nothing when a file is imported again', async () => {
     const features = [{ geometry: createPoint(0, 100) }, { geometry: createPoint(5, 100) }];
     await importEntranceFeatures(features);
@@ -81,7 +93,7 @@ describe.skipIf(!HAS_GDAL)('import-entrances', () => {
   test('moves an entrance that keeps its id and label', async () => {
     await importEntranceFeatures([{ id: 'G1', name: 'Lodge', geometry: createPoint(0, 100) }]);
     const report = await importEntranceFeatures([
-      { id: 'G1', name: 'Lodge', geometry: createPoint(50, 100) },
+      { id: 'G1', name: 'Lodge', geometry: createPoint(90, 100) },
     ]);
     expect(report.entrances).toMatchObject({ added: 0, updated: 1 });
   });
@@ -110,6 +122,7 @@ describe.skipIf(!HAS_GDAL)('import-entrances spellings', () => {
     ['byte-order-mark.csv', '\uFEFFlat,lon,name\n47.1405,9.52,Tör'],
     ['header-case.csv', 'NAME, Latitude, LONGITUDE\nTör, 47.1405, 9.52\n'],
     ['empty-rows.csv', 'name,lat,lon\n\n,,\nTör,47.1405,9.52\n,,\n\n'],
+    ['quoted.csv', 'note,name,lat,lon\n"A 6"" step,\nthen a, b, c, d, e",Tör,"47,1405","9,52",\n'],
     [
       'waypoints.gpx',
       '<gpx version="1.1"><wpt lat="47.1405" lon="9.52"><name>Tör</name></wpt></gpx>',
@@ -126,6 +139,10 @@ describe.skipIf(!HAS_GDAL)('import-entrances spellings', () => {
     ['nul.csv', /NUL bytes/, 'name,lat,lon\nTor\0,47.14,9.52\n'],
     ['minutes.csv', /record 1 for field lat/, 'name,lat,lon\nTor,47°08.4,9.52\n'],
     ['cut.csv', /truncated: row 3/, 'name,lat,lon\nTor,47.14,9.52\nLodge,47.1'],
+    ['cut-in-quotes.csv', /truncated/, 'lat,lon,name\n47.14,9.52,"Tor, no'],
+    ['stray-quote.csv', /stray quotation/, 'lat,lon,name\n47.14,9.52,6" gate\n47.141,9.52,Tor\n'],
+    ['unquoted-commas.csv', /too many cells/, 'name,lat,lon\nTor,47,14,9,52\n'],
+    ['empty-first-row.csv', /starts with an empty row/, '\nname,lat,lon\nTor,47.14,9.52\n'],
     ['grid.csv', /--crs/, 'name,x,y\nTor,539000,5221000\n'],
     ['unknown-kind.csv', /kind "stile".*--kind/, 'kind,lat,lon\nstile,47.14,9.52\n'],
   ])('rejects %s with %s', async (fileName, message, content) => {

@@ -7,7 +7,7 @@ import { searchAreas } from '../../services/area-search';
 import { deleteEntrance } from '../../services/entrances';
 import { mergeAreas } from '../../services/merge';
 import { searchPlaces } from '../../services/places';
-import { insertMember } from '../support/fixtures';
+import { insertArea, insertMember } from '../support/fixtures';
 import { HAS_GDAL } from '../support/import-files';
 import { createImportHarness, offsetCentre } from '../support/import-harness';
 import { buildOsmXml, createElement, createSquareWay } from '../support/osm-xml';
@@ -155,6 +155,17 @@ describe.skipIf(!HAS_GDAL)('import-osm entrances', () => {
     await importElements([PARK, NORTH_GATE]);
     await importElements([PARK]);
     expect(await listAreas()).toMatchObject([{ entrances: [] }]);
+  });
+
+  test('derives nothing from a new outline that was skipped for a member’s entrance', async () => {
+    const area = await insertArea(db, {
+      source: 'osm',
+      sourceId: 'way/100',
+      centre: offsetCentre(5000, 0),
+      entrances: [{ source: null }],
+    });
+    await importElements([PARK, NORTH_GATE], { firstWayId: 100 });
+    expect(await listAreas()).toEqual([area]);
   });
 
   test('does not restore an entrance that a moderator deleted', async () => {
