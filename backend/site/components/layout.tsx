@@ -92,7 +92,11 @@ export function Layout({
               </a>
             )}
           </nav>
-          <p class="frame muted">Place names: GeoNames and © OpenStreetMap contributors</p>
+          <p class="frame muted">
+            Place names: GeoNames (CC BY 4.0) and{' '}
+            <a href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a>{' '}
+            (ODbL)
+          </p>
         </footer>
       </body>
     </html>

@@ -58,10 +58,10 @@ describe('GET /area/{id}', () => {
 
   test('shows the credit of an imported area', async () => {
     const { text } = await getPageOfNewArea({
-      source: 'osm',
-      credit: '© OpenStreetMap contributors',
+      source: 'county',
+      credit: '© County Parks Office',
     });
-    expect(text).toContain('© OpenStreetMap contributors');
+    expect(text).toContain('© County Parks Office');
   });
 
   test('offers an approximate destination when there is no entrance', async () => {
