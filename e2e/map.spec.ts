@@ -202,6 +202,26 @@ test('a long press starts Add Area for a member', async ({ page, createMember })
   await expect(page.getByRole('heading', { name: 'Add an area' })).toBeVisible();
 });
 
+test('an editor’s corner stays on its ground during and after a pan', async ({
+  page,
+  createMember,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await signIn(page, await createMember());
+  const { map } = await openMap(page);
+  await map.getByRole('button', { name: 'Add an area' }).click();
+  await expect(map).toBeHidden();
+  await expect(page.getByRole('img', { name: /^Scale/ })).toBeVisible();
+  await page.touchscreen.tap(200, 300);
+  const corner = page.getByLabel('Corner 1', { exact: true });
+
+  await pressAndDrag(page, { x: 60, y: 400 }, { x: 100, y: 0 });
+  await expectCentre(corner, { x: 300, y: 300 }, 16);
+  await Promise.all([page.waitForRequest(/bbox=/), page.mouse.up()]);
+
+  await expectCentre(corner, { x: 300, y: 300 }, 16);
+});
+
 test('“Add an area” sends a visitor to Sign-in', async ({ page }) => {
   const { map } = await openMap(page);
 
