@@ -27,12 +27,12 @@ import {
 import {
   ENTRANCE_SHIFT_M,
   IS_DUPLICATE_ENTRANCE,
+  MAX_SHIFT_WITH_SAME_ID_M,
   stageEntrances,
   writeStagedEntrances,
 } from './staging/entrance-writes';
 
 const MAX_ROUNDING_SHIFT_M = 1;
-const MAX_UNLABELLED_SHIFT_M = 50;
 
 export interface EntranceImportOptions extends VectorFileOptions {
   source: string;
@@ -43,7 +43,7 @@ export interface EntranceImportOptions extends VectorFileOptions {
 
 // A generated label, such as "North gate", fits any entrance on that side of an area.
 const HAS_SAME_LABEL = sql`(stored.kind, stored.label) = (staged.kind, staged.label)
-  and (staged.has_own_label or ${ENTRANCE_SHIFT_M} <= ${MAX_UNLABELLED_SHIFT_M})`;
+  and (staged.has_own_label or ${ENTRANCE_SHIFT_M} <= ${MAX_SHIFT_WITH_SAME_ID_M})`;
 
 // Two files of one source may both number their rows from 1, so an id alone identifies nothing.
 const MATCH_CONDITIONS = [

@@ -27,6 +27,9 @@ export interface EntranceSource {
   removalCondition?: SQL;
 }
 
+/** How far an entrance can move and still be recognised by an id that may not be unique. */
+export const MAX_SHIFT_WITH_SAME_ID_M = 50;
+
 /** The distance between the rows `staged` and `stored`. */
 export const ENTRANCE_SHIFT_M = toDistanceSql(toRowPointSql('staged'), toRowPointSql('stored'));
 export const IS_DUPLICATE_ENTRANCE = sql`stored.kind = staged.kind and ${ENTRANCE_SHIFT_M} <= ${DUPLICATE_ENTRANCE_DISTANCE_M}`;
@@ -95,7 +98,12 @@ async function skipProtectedEntrances(tx: Transaction, tally: Tally): Promise<vo
     // A merge leaves the record of a removal on the merged area.
     'deleted in the app': sql`entrance_id is null and exists (
       select from removed_entrances stored join areas on areas.id = stored.area_id
-      where coalesce(areas.merged_into_id, areas.id) = staged.area_id and ${IS_DUPLICATE_ENTRANCE})`,
+      where coalesce(areas.merged_into_id, areas.id) = staged.area_id and (${IS_DUPLICATE_ENTRANCE}
+        or (stored.kind, stored.source_id) = (staged.kind, staged.source_id)
+          and ${ENTRANCE_SHIFT_M} <= ${MAX_SHIFT_WITH_SAME_ID_M}))`,
+    'merged into the area of a member, who may have edited it': sql`exists (
+      select from entrances stored join areas on areas.id = stored.area_id
+      where stored.id = staged.entrance_id and areas.source is null and ${IS_CHANGED})`,
     [`duplicate of an entrance within ${DUPLICATE_ENTRANCE_DISTANCE_M} m`]: sql`entrance_id is null and exists (
       select from entrances stored where stored.area_id = staged.area_id and ${IS_DUPLICATE_ENTRANCE})`,
   };

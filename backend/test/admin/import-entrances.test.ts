@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { insertArea } from '../support/fixtures';
+import { getFirstRow } from '../../db/client';
+import { deleteEntrance } from '../../services/entrances';
+import { insertArea, insertMember } from '../support/fixtures';
 import { HAS_GDAL } from '../support/import-files';
 import { createImportHarness, createPoint, offsetCentre } from '../support/import-harness';
 
@@ -106,6 +108,32 @@ describe.skipIf(!HAS_GDAL)('import-entrances', () => {
     });
     await importEntranceFeatures([{ kind: 'Gate', geometry: createPoint(2005, 0) }]);
     expect(await listEntrances()).toEqual(area.entrances);
+  });
+
+  test('keeps a member’s edit of an entrance that a merge moved to their area', async () => {
+    const centre = offsetCentre(2000, 0);
+    const survivor = await insertArea(db, {
+      centre,
+      source: null,
+      entrances: [{ source: 'agency', kind: 'gate', label: 'Edited label' }],
+    });
+    await insertArea(db, {
+      centre,
+      source: 'agency',
+      status: 'merged',
+      mergedIntoId: survivor.id,
+      entrances: [],
+    });
+    await importEntranceFeatures([{ kind: 'gate', name: 'Lodge', geometry: createPoint(2000, 0) }]);
+    expect(await listEntrances()).toEqual(survivor.entrances);
+  });
+
+  test('does not restore a deleted entrance that the next edition has moved a little', async () => {
+    await importEntranceFeatures([{ id: 'G1', geometry: createPoint(0, 100) }]);
+    const moderator = await insertMember(db, { role: 'moderator' });
+    await deleteEntrance(db, moderator, getFirstRow(await listEntrances()).id);
+    await importEntranceFeatures([{ id: 'G1', geometry: createPoint(30, 100) }]);
+    expect(await listEntrances()).toEqual([]);
   });
 
   test('lists the sources when the given one has no areas', async () => {
