@@ -1,5 +1,5 @@
 import { DEFAULT_CENTRE } from '@ferngate/backend/test/support/fixtures';
-import { createCircleOutline } from '@ferngate/domain/geometry';
+import { createCircleOutline, movePoint } from '@ferngate/domain/geometry';
 import {
   chooseAreaAction,
   getAlert,
@@ -22,7 +22,7 @@ import {
 test('12. Delete own area', async ({ page, openDevice, createArea, createMember }) => {
   const [author, otherMember] = [await createMember(), await createMember()];
   const area = await createArea({ name: 'Mill Wood', authorId: author.id, stars: [4] });
-  await createArea({ name: 'Heron Ponds' });
+  await createArea({ name: 'Heron Ponds', centre: movePoint(DEFAULT_CENTRE, 1000, 0) });
   await otherMember.put('/favourites', { areaId: area.id });
   const otherPage = await openDevice();
   await signIn(otherPage, otherMember);

@@ -2,6 +2,7 @@ import { ApiError } from '@ferngate/domain/errors';
 import type { Area } from '@ferngate/domain/schemas/area';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { askToConfirm } from '@/components/ui/confirm';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { showToast } from '@/components/ui/toast';
@@ -43,7 +44,7 @@ export function useDeleteArea(): (area: Area) => void {
   const { api } = useDependencies();
   const navigation = useNavigation();
 
-  async function deleteArea(area: Area): Promise<void> {
+  async function deleteArea(area: Area): Promise<boolean | undefined> {
     const isConfirmed = await askToConfirm({
       title: `Delete ${area.name}?`,
       message:
@@ -51,23 +52,29 @@ export function useDeleteArea(): (area: Area) => void {
       confirmLabel: 'Delete area',
       destructive: true,
     });
-    if (!isConfirmed) return;
+    if (!isConfirmed) return false;
 
-    await runAsMember(async () => {
+    return runAsMember(async () => {
       await api.deleteArea(area.id);
       removeDraft(area.id);
-      if (navigation.isFocused()) navigation.goBack();
-      showToast({ message: 'Area deleted' });
       await forgetArea(area.id);
+      showToast({ message: 'Area deleted' });
+      return true;
     });
   }
 
-  const { mutate } = useMutation({
+  const { mutate, data: isDeleted } = useMutation({
     mutationFn: deleteArea,
     onError: (error, area) => {
       showErrorToast(error);
       if (hasStatus(error, 404)) void refreshArea(area.id);
     },
   });
+
+  // An effect, so that the list behind has dropped the area's row before it comes into view.
+  useEffect(() => {
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
+  }, [isDeleted, navigation]);
+
   return mutate;
 }
