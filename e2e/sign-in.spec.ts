@@ -101,3 +101,25 @@ test('a 401 leads through Sign-in and back with the typed comment intact', async
     .poll(async () => (await visitor.get(`/areas/${area.id}/comments`)).body.items)
     .toMatchObject([{ text }]);
 });
+
+test('a form of a member whose session expired is not saved for the next member', async ({
+  page,
+  mail,
+  createMember,
+}) => {
+  const ann = await createMember({ displayName: 'Ann' });
+  const bea = await createMember({ displayName: 'Bea' });
+  await signIn(page, ann);
+  await page.goto('/profile', { waitUntil: 'networkidle' });
+  await clickButton(page, 'Change name');
+  await page.getByLabel('Display name').fill('Annabel');
+  await ann.post('/auth/signout');
+  await clickButton(page, 'Save name');
+  await clickButton(page, 'Close');
+
+  await clickButton(page, 'Save name');
+  await signInByCode(page, mail, bea.email);
+
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  expect((await bea.get('/account')).body.displayName).toBe('Bea');
+});

@@ -8,10 +8,19 @@ import {
   type AreaPreview,
   type FavouriteChange,
 } from '@/services/outbox/change';
+import { requireMember } from '@/services/require-member';
 import { submitChange } from '@/services/submit-change';
 
 function identifyArea({ areaId, area }: ShownFavourite): { areaId: string; areaName: string } {
   return { areaId, areaName: area?.name ?? 'Unavailable area' };
+}
+
+function buildUpdate(
+  favourite: ShownFavourite,
+  fields: { note?: string; mergedNotes?: string[]; after?: string | null }
+): FavouriteChange {
+  const preview = favourite.area ?? undefined;
+  return { kind: 'saveFavourite', ...identifyArea(favourite), ...fields, preview };
 }
 
 /** For a change that has no form to show its error in. */
@@ -19,8 +28,10 @@ async function submitFavouriteChange(change: FavouriteChange): Promise<void> {
   await submitChange(change).catch(showErrorToast);
 }
 
-export function addFavourite(area: AreaPreview): Promise<void> {
-  return submitFavouriteChange({
+/** Signs in first, so that the area goes to whoever does so, even after another's session expired. */
+export async function addFavourite(area: AreaPreview): Promise<void> {
+  if (!(await requireMember())) return;
+  await submitFavouriteChange({
     kind: 'saveFavourite',
     areaId: area.id,
     areaName: area.name,
@@ -30,12 +41,7 @@ export function addFavourite(area: AreaPreview): Promise<void> {
 
 /** `after` is the area to follow, or null for first. */
 export function reorderFavourite(favourite: ShownFavourite, after: string | null): Promise<void> {
-  return submitFavouriteChange({
-    kind: 'saveFavourite',
-    ...identifyArea(favourite),
-    after,
-    preview: favourite.area ?? undefined,
-  });
+  return submitFavouriteChange(buildUpdate(favourite, { after }));
 }
 
 /** Resolves with false when Sign-in was dismissed, and rejects as `submitChange` does. */
@@ -43,13 +49,7 @@ export async function saveFavouriteNotes(
   favourite: ShownFavourite,
   notes: { note: string; mergedNotes?: string[] }
 ): Promise<boolean> {
-  const outcome = await submitChange({
-    kind: 'saveFavourite',
-    ...identifyArea(favourite),
-    ...notes,
-    preview: favourite.area ?? undefined,
-  });
-  return outcome !== 'cancelled';
+  return (await submitChange(buildUpdate(favourite, notes))) !== 'cancelled';
 }
 
 /** Offers an Undo that restores the favourite's notes and position. */
@@ -70,15 +70,7 @@ export async function removeFavourite(areaId: string): Promise<void> {
   // A hidden area takes no new favourites, so its removal cannot be undone.
   const undo = area && {
     label: 'Undo',
-    onPress: () =>
-      submitFavouriteChange({
-        kind: 'saveFavourite',
-        ...identifyArea(favourite),
-        note,
-        mergedNotes,
-        after,
-        preview: area,
-      }),
+    onPress: () => submitFavouriteChange(buildUpdate(favourite, { note, mergedNotes, after })),
   };
   // Undo does not wait for a slow server. If the removal fails, its error replaces this toast.
   showToast({ message: 'Removed from favourites', action: undo ?? undefined });

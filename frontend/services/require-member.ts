@@ -1,6 +1,6 @@
 import { navigationRef } from '@/app/navigation-ref';
 import { hasStatus } from '@/lib/errors';
-import { useSessionStore } from '@/store/session-store';
+import { getOwner, useSessionStore } from '@/store/session-store';
 
 function getUserId(): string | undefined {
   return useSessionStore.getState().user?.id;
@@ -32,8 +32,10 @@ export async function requireMember(): Promise<boolean> {
 export async function runAsMember<Result>(
   action: (userId: string) => Promise<Result>
 ): Promise<Result | undefined> {
+  // The session may have expired while its member filled in the form that `action` submits.
+  const ownerId = getOwner(useSessionStore.getState())?.id;
   await requireMember();
-  const userId = getUserId();
+  const userId = ownerId ?? getUserId();
   while (userId && userId === getUserId()) {
     try {
       return await action(userId);

@@ -17,7 +17,7 @@ export function refreshSessionUser(): Promise<void> {
   return getDataLayer().session.refreshUser();
 }
 
-/** Clears everything private from the phone, without asking. */
+/** Clears everything private from the phone and closes the member's screens, without asking. */
 export function endSession(): Promise<void> {
   return getDataLayer().session.end();
 }

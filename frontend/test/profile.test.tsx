@@ -8,7 +8,10 @@ import { createArea, createUser } from './support/fixtures';
 import { fillField } from './support/form-steps';
 import { pressButton, renderApp } from './support/render';
 
-jest.mock('@/services/share-file');
+jest.mock('@/services/share-file', () => ({
+  shareFile: jest.fn(),
+  deleteSharedFiles: async () => undefined,
+}));
 
 const user = createUser({ hasPassword: true });
 const NEW_PASSWORD = 'heron bracken footbridge';

@@ -9,11 +9,9 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useAccountDeletion } from '@/hooks/use-account';
-import { useCloseScreen } from '@/hooks/use-close-screen';
 import { getErrorMessage } from '@/lib/errors';
 
 export function DeleteAccountScreen(): ReactNode {
-  const closeScreen = useCloseScreen();
   const deletion = useAccountDeletion();
   const [deleteComments, setDeleteComments] = useState(false);
 
@@ -28,7 +26,7 @@ export function DeleteAccountScreen(): ReactNode {
       cancelLabel: 'Keep my account',
       destructive: true,
     });
-    if (isConfirmed) deletion.mutate({ deleteComments }, { onSuccess: closeScreen });
+    if (isConfirmed) deletion.mutate({ deleteComments });
   }
 
   return (

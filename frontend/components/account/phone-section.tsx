@@ -1,10 +1,15 @@
 import { formatCount } from '@ferngate/domain/format';
 import type { ReactNode } from 'react';
-import { useUnsentChanges } from '@/hooks/use-outbox';
+import { showErrorToast } from '@/components/ui/error-toast';
+import { ListRow } from '@/components/ui/list-row';
 import { ListSection } from '@/components/ui/list-section';
+import { useUnsentChanges } from '@/hooks/use-outbox';
+import { signOut } from '@/services/session';
+import { useSessionStore } from '@/store/session-store';
 import { ScreenLinkRow } from './screen-link-row';
 
 export function PhoneSection(): ReactNode {
+  const expiredUser = useSessionStore((state) => state.expiredUser);
   const unsentChanges = useUnsentChanges();
   const refusedCount = unsentChanges.filter((entry) => entry.refusal).length;
   return (
@@ -21,6 +26,14 @@ export function PhoneSection(): ReactNode {
               : undefined
           }
           count={unsentChanges.length}
+        />
+      )}
+      {expiredUser && (
+        <ListRow
+          icon="logout"
+          title={`Forget ${expiredUser.email}`}
+          subtitle="Removes this account’s data from the phone"
+          onPress={() => void signOut().catch(showErrorToast)}
         />
       )}
     </ListSection>

@@ -6,9 +6,9 @@ import { showErrorToast } from '@/components/ui/error-toast';
 import { setDataLayer } from '@/services/active-data-layer';
 import { createDataLayer, type DataLayer } from '@/services/data-layer';
 import { subscribeToDeviceEvents } from '@/services/device-events';
+import { clearMemberState } from '@/services/member-state';
 import { requireMember } from '@/services/require-member';
 import { appStorage } from '@/services/storage/app-storage';
-import { clearDrafts } from '@/store/draft-store';
 import { useSessionStore } from '@/store/session-store';
 import type { Api } from '@/types/api';
 import type { TokenStore } from '@/types/token-store';
@@ -38,7 +38,7 @@ export function DataProvider({ api, tokenStore, children }: DataProviderProps): 
       storage: appStorage,
       sessionStore: useSessionStore,
       onStorageError: showErrorToast,
-      onPrivateDataCleared: clearDrafts,
+      onPrivateDataCleared: clearMemberState,
       onSignInRequired: requireMember,
       onChangeRefused: showRefusalToast,
     });
