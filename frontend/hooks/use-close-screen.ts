@@ -1,9 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 
-/** Returns a function that goes back, unless the user left this screen while a request ran. */
+/**
+ * Returns a function that removes this screen and no other, wherever the user went while a request
+ * ran. It is not a back action, so `useBackInterceptor` lets it through.
+ */
 export function useCloseScreen(): () => void {
   const navigation = useNavigation();
-  return () => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
+  const { key } = useRoute();
+  return () =>
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter((route) => route.key !== key);
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
 }

@@ -29,6 +29,8 @@ interface NewMember {
 /** Each async method rejects with the server's error, for the current step's form to show. */
 export interface SignInFlow {
   step: SignInStep;
+  /** Undefined where Back leaves Sign-in. */
+  previousStep: SignInStep | undefined;
   showStep: (step: SignInStep) => void;
   restart: () => void;
   requestLink: (email: string) => Promise<void>;
@@ -66,6 +68,22 @@ function getInitialStep(): SignInStep {
   return { name: 'email', email: (user ?? expiredUser)?.email ?? '' };
 }
 
+function getPreviousStep(step: SignInStep, isPasswordReset: boolean): SignInStep | undefined {
+  switch (step.name) {
+    case 'password':
+      return { name: 'email', email: step.email };
+    case 'forgotPassword':
+      return { name: 'password', email: step.email };
+    case 'code':
+      return { name: isPasswordReset ? 'forgotPassword' : 'email', email: step.email };
+    case 'join':
+      return getInitialStep();
+    case 'email':
+    case 'newPassword':
+      return undefined;
+  }
+}
+
 export function useSignInFlow({ onStepChange, onFinish }: SignInFlowOptions): SignInFlow {
   const { api } = useDependencies();
   const savePassword = useSavePassword();
@@ -79,6 +97,7 @@ export function useSignInFlow({ onStepChange, onFinish }: SignInFlowOptions): Si
 
   return {
     step,
+    previousStep: getPreviousStep(step, isPasswordReset),
     showStep,
     restart: () => showStep(getInitialStep()),
 

@@ -1,7 +1,8 @@
 import { createConflictError } from '@ferngate/domain/errors';
 import type { LogEntry, MergeResult } from '@ferngate/domain/schemas/moderation';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { navigationRef } from '@/app/navigation-ref';
 import {
   CASE_AUTHOR,
   createAreaCase,
@@ -187,6 +188,14 @@ describe('a merge', () => {
     expect(api.mergeAreas.mock.calls).toEqual([
       [{ sourceId: reportedArea.id, survivorId: candidate.id, preview: true }],
     ]);
+  });
+
+  test('returns from the preview to the candidates on the back button', async () => {
+    await renderPreview();
+
+    await act(async () => navigationRef.goBack());
+
+    expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
   });
 
   test('is not offered for an area that another moderator has merged', async () => {

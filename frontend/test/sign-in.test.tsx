@@ -4,12 +4,18 @@ import type { RedeemRequest } from '@ferngate/domain/schemas/account';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { navigationRef } from '@/app/navigation-ref';
+import { showToast } from '@/components/ui/toast';
 import { NetworkError } from '@/lib/errors';
+import { startSession } from '@/services/session';
+import { deleteSharedFiles } from '@/services/share-file';
+import { appStorage } from '@/services/storage/app-storage';
 import { useSessionStore } from '@/store/session-store';
 import type { Api } from '@/types/api';
-import { createUser } from './support/fixtures';
+import { createArea, createUser } from './support/fixtures';
 import { fillField } from './support/form-steps';
 import { pressButton, renderApp } from './support/render';
+
+jest.mock('@/services/share-file', () => ({ deleteSharedFiles: jest.fn(async () => undefined) }));
 
 const session = { token: 'new-token', user: createUser() };
 const LINK_ROUTE = { name: 'SignIn', params: { token: 'link-token' } } as const;
@@ -57,6 +63,24 @@ test('a wrong code shows the refusal and stays in its field', async () => {
 
   expect(await screen.findByText('This code is wrong')).toBeOnTheScreen();
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('1234 5678');
+});
+
+test('the back button returns from the code to the address', async () => {
+  await renderSignIn();
+  await requestLink();
+
+  await act(async () => navigationRef.goBack());
+
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(session.user.email);
+});
+
+test('Close leaves Sign-in from a later step', async () => {
+  await renderSignIn();
+  await requestLink();
+
+  await pressButton('Close');
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Search');
 });
 
 test('a link that arrives while the app waits for a code is redeemed once', async () => {
@@ -144,4 +168,67 @@ test('a password that the server refuses leaves the new member signed in to choo
   expect(await screen.findByText('This password is too common')).toBeOnTheScreen();
   expect(screen.getByLabelText('New password')).toHaveDisplayValue('password1234');
   expect(useSessionStore.getState().user).toEqual(session.user);
+});
+
+describe('after a session has expired', () => {
+  const formerUser = createUser({ email: 'bob@example.org' });
+  const area = createArea();
+  const areaRoute = { name: 'AreaDetail', params: { areaId: area.id } } as const;
+
+  async function renderAreaDetail() {
+    const { api } = await renderApp({
+      user: formerUser,
+      route: areaRoute,
+      api: { getArea: async () => area, saveFavourite: async () => null },
+    });
+    await screen.findByRole('button', { name: 'Comment' });
+    return api;
+  }
+
+  function expireSession(api: jest.Mocked<Api>) {
+    return act(async () => api.setListener.mock.lastCall?.[0]?.onTokenRejected({ isRead: false }));
+  }
+
+  test('the next member does not see a comment that was being typed', async () => {
+    const api = await renderAreaDetail();
+    await pressButton('Comment');
+    await fillField('Your comment', 'Typed by Bob');
+    await expireSession(api);
+
+    await act(() => startSession(session));
+
+    await pressButton('Comment');
+    expect(await screen.findByLabelText('Your comment')).toHaveDisplayValue('');
+  });
+
+  test('the next member is not offered the former member’s Undo', async () => {
+    await expireSession(await renderAreaDetail());
+    act(() => showToast({ message: 'Removed', action: { label: 'Undo', onPress: jest.fn() } }));
+
+    await act(() => startSession(session));
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
+  test('a heart that leads through Sign-in is saved for the next member', async () => {
+    const api = await renderAreaDetail();
+    await expireSession(api);
+    await pressButton(`Add ${area.name} to favourites`);
+
+    await act(() => startSession(session));
+    await pressButton('Close');
+
+    await waitFor(() => expect(api.saveFavourite).toHaveBeenCalledTimes(1));
+  });
+
+  test('Profile removes the member’s data from the phone without a sign-in', async () => {
+    const { api } = await renderApp({ user: formerUser, tab: 'Profile' });
+    await expireSession(api);
+    jest.mocked(deleteSharedFiles).mockClear();
+
+    await pressButton(/^Forget bob@example.org/);
+
+    expect(await appStorage.listKeys('member/user')).toEqual([]);
+    expect(deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
 });

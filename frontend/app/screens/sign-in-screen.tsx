@@ -6,6 +6,7 @@ import { JoinStep } from '@/components/sign-in/join-step';
 import { LinkStep } from '@/components/sign-in/link-step';
 import { NewPasswordStep } from '@/components/sign-in/new-password-step';
 import { PasswordStep } from '@/components/sign-in/password-step';
+import { useBackInterceptor } from '@/hooks/use-back-interceptor';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useSignInFlow } from '@/hooks/use-sign-in-flow';
 
@@ -17,7 +18,10 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
     onStepChange: () => navigation.setParams({ token: undefined }),
     onFinish: closeScreen,
   });
-  const { step } = flow;
+  const { step, previousStep } = flow;
+  useBackInterceptor(previousStep !== undefined, () => {
+    if (previousStep) flow.showStep(previousStep);
+  });
 
   if (token) return <LinkStep key={token} flow={flow} token={token} />;
   switch (step.name) {

@@ -13,6 +13,7 @@ import { RadioRow } from '@/components/ui/radio-row';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
+import { useBackInterceptor } from '@/hooks/use-back-interceptor';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useMerge, useMergePreview } from '@/hooks/use-merge';
 import { getErrorMessage } from '@/lib/errors';
@@ -39,6 +40,7 @@ export function MergePreview({ reportedArea, candidate, onBack }: MergePreviewPr
     showToast({ message: `Merged into ${survivor.name}` });
     closeScreen();
   });
+  useBackInterceptor(true, onBack);
 
   async function confirmMerge(): Promise<void> {
     const isConfirmed = await askToConfirm({

@@ -4,6 +4,7 @@ import appIcon from '@/assets/icon.png';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 
 interface StepLayoutProps {
   heading: string;
@@ -20,9 +21,10 @@ export function StepLayout({
   footer,
   children,
 }: StepLayoutProps): ReactNode {
+  const closeScreen = useCloseScreen();
   useAnnouncement(heading);
   return (
-    <FormScreen title="Sign in" backIcon="close" footer={footer}>
+    <FormScreen title="Sign in" backIcon="close" onBack={closeScreen} footer={footer}>
       {showsLogo && (
         <Image aria-hidden source={appIcon} resizeMethod="resize" style={styles.logo} />
       )}
