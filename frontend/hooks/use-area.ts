@@ -2,7 +2,6 @@ import type { Area } from '@ferngate/domain/schemas/area';
 import { useQuery } from '@tanstack/react-query';
 import { usePendingChanges } from '@/hooks/use-outbox';
 import { useRetryToast } from '@/hooks/use-retry-toast';
-import { hasStatus } from '@/lib/errors';
 import { getDataLayer } from '@/services/active-data-layer';
 import { getAreaOptions } from '@/services/cache/area-query';
 import { applyRatingChange, findLastRatingChange } from '@/services/outbox/apply-changes';
@@ -19,11 +18,14 @@ interface AreaResult {
 }
 
 export function useArea(areaId: string | undefined): AreaResult {
-  const { data, error, isFetching, isLoading, refetch } = useQuery(
-    getAreaOptions(getDataLayer(), areaId)
-  );
+  const {
+    data: area,
+    error,
+    isFetching,
+    isLoading,
+    refetch,
+  } = useQuery(getAreaOptions(getDataLayer(), areaId));
   const changes = usePendingChanges();
-  const area = hasStatus(error, 404) ? undefined : data;
   const ratingChange = area && findLastRatingChange(changes, area.id);
   useRetryToast(area !== undefined && error !== null && !isFetching, refetch);
   return {

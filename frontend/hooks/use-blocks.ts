@@ -4,6 +4,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { showToast } from '@/components/ui/toast';
 import { queryKeys } from '@/lib/query-keys';
+import { getDataLayer } from '@/services/active-data-layer';
+import { ignoreCacheError } from '@/services/cache/cache-context';
+import { removeAuthorComments } from '@/services/cache/comments-query';
 import { runAsMember } from '@/services/require-member';
 import { useDependencies } from './use-dependencies';
 import { useMemberPages, type PagedQuery } from './use-member-pages';
@@ -15,6 +18,7 @@ export function useSetBlocked(): (member: BlockedMember, isBlocked: boolean) => 
 
   async function saveBlock(userId: string, isBlocked: boolean): Promise<void> {
     await (isBlocked ? api.blockMember(userId) : api.unblockMember(userId));
+    if (isBlocked) await removeAuthorComments(getDataLayer(), userId).catch(ignoreCacheError);
     void queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
     void queryClient.invalidateQueries({ queryKey: queryKeys.allComments });
   }

@@ -3,7 +3,11 @@ import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { describe, expect, test } from 'vitest';
 import { flattenPages } from '@/lib/pages';
 import { getAreaOptions } from '@/services/cache/area-query';
-import { getCommentsOptions, getPersistedComments } from '@/services/cache/comments-query';
+import {
+  getCommentsOptions,
+  getPersistedComments,
+  removeAuthorComments,
+} from '@/services/cache/comments-query';
 import { findSavedArea, getSavedAreasOptions } from '@/services/cache/saved-areas';
 import { getSearchOptions } from '@/services/cache/search-queries';
 import { readResults } from '@/services/storage/result-storage';
@@ -15,7 +19,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from './support/clock';
-import { CENTRE, SEARCH, type Phone } from './support/phone';
+import { CENTRE, SEARCH, startPhone, type Phone } from './support/phone';
 import {
   buildComment,
   buildFavourite,
@@ -29,6 +33,14 @@ installFakeClock();
 
 function runSearch({ layer }: Phone) {
   return advanceUntil(layer.queryClient.infiniteQuery(getSearchOptions(layer, SEARCH)));
+}
+
+function openComments({ layer }: Phone, areaId: string) {
+  return advanceUntil(layer.queryClient.infiniteQuery(getCommentsOptions(layer, areaId)));
+}
+
+async function readSavedComments({ layer }: Phone, areaId: string) {
+  return flattenPages(await getPersistedComments(layer, areaId).load());
 }
 
 async function relaunchOffline(phone: Phone) {
@@ -63,17 +75,28 @@ test('a favourite that was never opened is kept with its entrances', async () =>
 
 test('a sent comment stays in the saved list although no refresh follows', async () => {
   const { phone, wood } = await createScenario();
-  await advanceUntil(
-    phone.layer.queryClient.infiniteQuery(getCommentsOptions(phone.layer, wood.id))
-  );
+  await openComments(phone, wood.id);
   await phone.killAndRelaunch();
   await phone.submit(buildComment(wood, 'Muddy'));
 
   await relaunchOffline(phone);
 
-  expect(flattenPages(await getPersistedComments(phone.layer, wood.id).load())).toMatchObject([
-    { text: 'Muddy' },
-  ]);
+  expect(await readSavedComments(phone, wood.id)).toMatchObject([{ text: 'Muddy' }]);
+});
+
+test('a blocked member’s comments leave a saved list that is not open', async () => {
+  const { server, phone, wood } = await createScenario();
+  const blockedUser = server.addMember().user;
+  const otherPhone = await startPhone(server);
+  await otherPhone.signIn(blockedUser);
+  await otherPhone.submit(buildComment(wood, 'Rude'));
+  await phone.submit(buildComment(wood, 'Muddy'));
+  await openComments(phone, wood.id);
+  await relaunchOffline(phone);
+
+  await removeAuthorComments(phone.layer, blockedUser.id);
+
+  expect(await readSavedComments(phone, wood.id)).toMatchObject([{ text: 'Muddy' }]);
 });
 
 describe('last results', () => {
@@ -156,6 +179,28 @@ describe('after moderation', () => {
     expect(await findSavedArea(phone.layer, wood.id)).toBeUndefined();
     expect(await readResults(phone.layer.storage, SEARCH)).toMatchObject([{ id: ponds.id }]);
     expect(await phone.listFavourites()).toMatchObject([{ areaId: wood.id, area: null }]);
+  });
+
+  test('a hidden area does not return from memory when the signal ends', async () => {
+    const { phone, wood, moderator } = await createSavedScenario();
+    await moderator.applyCaseAction('hide', { targetType: 'area', targetId: wood.id });
+    await expect(openArea(phone, wood.id)).rejects.toMatchObject({ status: 404 });
+
+    await phone.setConnected(false);
+
+    expect(await findSavedArea(phone.layer, wood.id)).toBeUndefined();
+  });
+
+  test('a hidden survivor is not kept under the id of the area merged into it', async () => {
+    const { phone, wood, ponds, moderator } = await createSavedScenario();
+    await moderator.mergeAreas({ sourceId: wood.id, survivorId: ponds.id });
+    await openArea(phone, wood.id);
+    await moderator.applyCaseAction('hide', { targetType: 'area', targetId: ponds.id });
+
+    await expect(openArea(phone, ponds.id)).rejects.toMatchObject({ status: 404 });
+    await relaunchOffline(phone);
+
+    expect(await findSavedArea(phone.layer, wood.id)).toBeUndefined();
   });
 
   test('a favourite that the list reports as hidden leaves the other saved copies', async () => {

@@ -55,10 +55,10 @@ async function unlistArea(context: CacheContext, areaId: string): Promise<void> 
 /** Brings every copy in line with the server's response for `areaId`, which may be a survivor. */
 export async function recordArea(context: CacheContext, areaId: string, area: Area): Promise<void> {
   const isActive = area.status === 'active';
-  const saves = [...new Set([areaId, area.id])].map((id) =>
-    getPersistedArea(context, id).save(area).catch(ignoreCacheError)
-  );
-  await Promise.all([...saves, replaceFavouriteArea(context, area.id, isActive ? area : null)]);
+  await Promise.all([
+    getPersistedArea(context, areaId).save(area).catch(ignoreCacheError),
+    replaceFavouriteArea(context, area.id, isActive ? area : null),
+  ]);
 
   if (area.id !== areaId) await context.onAreaMerged(areaId, area);
   if (area.id !== areaId || !isActive) await unlistArea(context, areaId);

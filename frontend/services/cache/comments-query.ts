@@ -1,10 +1,10 @@
 import { commentSchema, type Comment } from '@ferngate/domain/schemas/comment';
 import { createPageSchema } from '@ferngate/domain/schemas/common';
 import { z } from 'zod';
-import { PAGE_PARAMS, type PagedQueryOptions, type Pages } from '@/lib/pages';
+import { mapPages, PAGE_PARAMS, type PagedQueryOptions, type Pages } from '@/lib/pages';
 import { queryKeys } from '@/lib/query-keys';
 import type { CacheContext } from '@/services/cache/cache-context';
-import { restoreQuery, type PersistedQuery } from '@/services/cache/persisted-query';
+import { restoreQuery, updateQuery, type PersistedQuery } from '@/services/cache/persisted-query';
 
 export const COMMENTS_PREFIX = 'cache/comments/';
 const MAX_STORED_PAGE_COUNT = 5;
@@ -40,4 +40,14 @@ export function getCommentsOptions(
     },
     meta: { onData: persisted.save },
   };
+}
+
+/** Takes a blocked member's comments out of every saved list, which may next be opened offline. */
+export async function removeAuthorComments(context: CacheContext, userId: string): Promise<void> {
+  for (const key of await context.storage.listKeys(COMMENTS_PREFIX)) {
+    const persisted = getPersistedComments(context, key.slice(COMMENTS_PREFIX.length));
+    await updateQuery(context, persisted, (data) =>
+      mapPages(data, (comments) => comments.filter((comment) => comment.userId !== userId))
+    );
+  }
 }

@@ -1,4 +1,5 @@
 import { QueryCache, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { hasStatus } from '@/lib/errors';
 import { queryKeys } from '@/lib/query-keys';
 import { ignoreCacheError } from '@/services/cache/cache-context';
 
@@ -20,7 +21,11 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({
       onSuccess: (data, query) => void query.meta?.onData?.(data).catch(ignoreCacheError),
-      onError: (error, query) => void query.meta?.onError?.(error).catch(ignoreCacheError),
+      onError(error, query) {
+        // A query keeps its data through errors, so a later network error would show it again.
+        if (hasStatus(error, 404)) query.setState({ data: undefined });
+        void query.meta?.onError?.(error).catch(ignoreCacheError);
+      },
     }),
     // Requests fail instead of pausing offline, and only once, so that Retry shows within 15 s.
     defaultOptions: {

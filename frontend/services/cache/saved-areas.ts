@@ -1,4 +1,5 @@
 import { areaSchema, type Area } from '@ferngate/domain/schemas/area';
+import { idSchema } from '@ferngate/domain/schemas/common';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { removeDuplicates } from '@/lib/pages';
 import { queryKeys } from '@/lib/query-keys';
@@ -8,6 +9,7 @@ import { restoreQuery, type PersistedQuery } from '@/services/cache/persisted-qu
 import { findTripArea, readTripAreas } from '@/services/storage/trip-storage';
 
 export const VIEWED_AREA_PREFIX = 'cache/area/';
+const SURVIVOR_ID_PREFIX = 'cache/survivor/';
 
 // An area can be on the phone as a favourite, a viewed detail and a part of a trip. That is the
 // order of preference, since it is the order of how often each is refreshed.
@@ -16,16 +18,30 @@ async function readFavouriteAreas(context: CacheContext): Promise<Area[]> {
   return (await readFavourites(context)).flatMap(({ area }) => area ?? []);
 }
 
-export function getPersistedArea(context: CacheContext, areaId: string): PersistedQuery<Area> {
+async function loadArea(context: CacheContext, requestedId: string): Promise<Area | undefined> {
   const { storage } = context;
-  const key = `${VIEWED_AREA_PREFIX}${areaId}` as const;
+  const areaId =
+    (await storage.read(`${SURVIVOR_ID_PREFIX}${requestedId}`, idSchema)) ?? requestedId;
+  return (
+    (await readFavouriteAreas(context)).find((area) => area.id === areaId) ??
+    (await storage.read(`${VIEWED_AREA_PREFIX}${areaId}`, areaSchema)) ??
+    findTripArea(storage, areaId)
+  );
+}
+
+/** A merged area keeps only its survivor's id, since a second copy would miss later changes. */
+async function saveArea({ storage }: CacheContext, requestedId: string, area: Area): Promise<void> {
+  await storage.write([`${VIEWED_AREA_PREFIX}${area.id}`, area]);
+  if (area.id === requestedId) return;
+  await storage.write([`${SURVIVOR_ID_PREFIX}${requestedId}`, area.id]);
+  await storage.remove(`${VIEWED_AREA_PREFIX}${requestedId}`);
+}
+
+export function getPersistedArea(context: CacheContext, areaId: string): PersistedQuery<Area> {
   return {
     queryKey: queryKeys.area(areaId),
-    load: async () =>
-      (await readFavouriteAreas(context)).find((area) => area.id === areaId) ??
-      (await storage.read(key, areaSchema)) ??
-      findTripArea(storage, areaId),
-    save: (area) => storage.write([key, area]),
+    load: () => loadArea(context, areaId),
+    save: (area) => saveArea(context, areaId, area),
   };
 }
 
