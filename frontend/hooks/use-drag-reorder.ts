@@ -16,6 +16,7 @@ export interface Drag<Item> {
 interface Motion {
   /** The row's distance from the top of the viewport when it was picked up. */
   startTop: number;
+  startWindowY: number;
   offset: number;
   translationY: number;
   toIndex: number;
@@ -26,8 +27,8 @@ interface DragReorder<Item> {
   drag: Drag<Item> | null;
   /** The dragged row's distance from the top of the list's viewport. */
   dragTop: SharedValue<number>;
-  startDrag(index: number): void;
-  moveDrag(translationY: number): void;
+  startDrag(index: number, windowY: number): void;
+  moveDrag(windowY: number): void;
   endDrag(isCompleted: boolean): void;
 }
 
@@ -84,7 +85,7 @@ export function useDragReorder<Item>(
     });
   }
 
-  function startDrag(index: number): void {
+  function startDrag(index: number, windowY: number): void {
     const list = listRef.current;
     const row = list?.getLayout(index);
     if (!list || !row || activeRef.current) return;
@@ -93,6 +94,7 @@ export function useDragReorder<Item>(
     const start = { items, fromIndex: index, toIndex: index, rowHeight: row.height };
     const motion = {
       startTop: list.getFirstItemOffset() + row.y - offset,
+      startWindowY: windowY,
       offset,
       translationY: 0,
       toIndex: index,
@@ -105,9 +107,10 @@ export function useDragReorder<Item>(
     void selectionAsync();
   }
 
-  function moveDrag(translationY: number): void {
+  function moveDrag(windowY: number): void {
     if (!activeRef.current) return;
-    activeRef.current.motion.translationY = translationY;
+    const { motion } = activeRef.current;
+    motion.translationY = windowY - motion.startWindowY;
     advanceDrag(0);
   }
 

@@ -12,13 +12,9 @@ import { getDataLayer } from '@/services/active-data-layer';
 import { readTrips, type Trip, type TripRequest } from '@/services/storage/trip-storage';
 import { saveTrip } from '@/services/trips';
 
-export function useTripsQuery(): UseQueryResult<Trip[]> {
+/** Newest first. */
+export function useTrips(): UseQueryResult<Trip[]> {
   return useQuery({ queryKey: queryKeys.trips, queryFn: () => readTrips(getDataLayer().storage) });
-}
-
-/** Newest first, and empty until they are read. */
-export function useTrips(): Trip[] {
-  return useTripsQuery().data ?? [];
 }
 
 export function useSaveTrip(): UseMutationResult<number, unknown, TripRequest> {

@@ -10,11 +10,11 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ListSkeleton } from '@/components/ui/skeleton';
-import { useTripsQuery } from '@/hooks/use-trips';
+import { useTrips } from '@/hooks/use-trips';
 
 export function TripsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { data: trips, isLoading, isLoadingError, refetch } = useTripsQuery();
+  const { data: trips, isLoading, isLoadingError, refetch } = useTrips();
   return (
     <Screen banner={<OfflineBanner />}>
       <ScreenHeader title="Saved trips" />

@@ -8,9 +8,10 @@ import { IconButton } from '@/components/ui/icon-button';
 const ACTIVATION_DISTANCE = 5;
 const PRESS_SUPPRESSION_MS = 100;
 
+/** The handle itself moves when the list scrolls, so the finger is located in the window. */
 export interface DragCallbacks {
-  onDragStart(): void;
-  onDragMove(translationY: number): void;
+  onDragStart(windowY: number): void;
+  onDragMove(windowY: number): void;
   onDragEnd(isCompleted: boolean): void;
 }
 
@@ -26,18 +27,15 @@ export function DragHandle({
   onDragMove,
   onDragEnd,
 }: DragHandleProps): ReactNode {
-  // The handle itself moves when the list scrolls, so the drag is measured in the window.
-  const startY = useSharedValue(0);
   const isDragging = useSharedValue(false);
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onBegin((event) => startY.set(event.absoluteY))
-    .onStart(() => {
+    .onStart((event) => {
       isDragging.set(true);
-      onDragStart();
+      onDragStart(event.absoluteY);
     })
-    .onUpdate((event) => onDragMove(event.absoluteY - startY.get()))
+    .onUpdate((event) => onDragMove(event.absoluteY))
     .onEnd((_, isCompleted) => {
       // Releasing a mouse also reports a press, which must not open the menu.
       setTimeout(() => isDragging.set(false), PRESS_SUPPRESSION_MS);

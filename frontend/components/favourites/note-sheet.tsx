@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Button } from '@/components/ui/button';
+import { CountedTextField } from '@/components/comments/counted-text-field';
 import { confirmDiscard } from '@/components/ui/confirm-discard';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { saveFavouriteNotes } from '@/services/favourite-actions';
@@ -23,7 +23,7 @@ interface NoteSheetProps {
 }
 
 export function NoteSheet({ favourite, visible, onClose }: NoteSheetProps): ReactNode {
-  const { control, submit, isSubmitting, submitError } = useSchemaForm({
+  const form = useSchemaForm({
     schema: notesSchema,
     defaultValues: { note: favourite.note, mergedNotes: favourite.mergedNotes },
     async onSubmit(notes) {
@@ -33,6 +33,7 @@ export function NoteSheet({ favourite, visible, onClose }: NoteSheetProps): Reac
       if (await saveFavouriteNotes(favourite, update)) onClose();
     },
   });
+  const { control } = form;
   const { isDirty } = useFormState({ control });
   const { field } = useController({ control, name: 'mergedNotes' });
   const { value: mergedNotes, onChange: setMergedNotes } = field;
@@ -46,15 +47,14 @@ export function NoteSheet({ favourite, visible, onClose }: NoteSheetProps): Reac
       visible={visible}
       title="Note"
       onClose={requestClose}
-      footer={<Button label="Save note" loading={isSubmitting} onPress={submit} />}>
+      footer={<SubmitButton form={form} label="Save note" />}>
       <Text variant="muted">{favourite.area?.name}</Text>
-      <FormTextField
+      <CountedTextField
         control={control}
         name="note"
         label="Your note"
-        hint={`Only you can see it. Up to ${TEXT_LIMITS.favouriteNote.max} characters.`}
-        error={submitError}
-        multiline
+        placeholder="Only you can see it"
+        limit={TEXT_LIMITS.favouriteNote.max}
         autoFocus
       />
       {mergedNotes.length > 0 && (

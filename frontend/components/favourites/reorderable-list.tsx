@@ -51,7 +51,7 @@ export function ReorderableList<Item>({
             }}>
             <View className="px-4 pb-3">
               {renderRow(item, {
-                onDragStart: () => startDrag(index),
+                onDragStart: (windowY) => startDrag(index, windowY),
                 onDragMove: moveDrag,
                 onDragEnd: endDrag,
               })}

@@ -1,8 +1,8 @@
 import { formatAge } from '@ferngate/domain/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { PendingBadge } from '@/components/comments/status-badges';
 import { describeChange } from '@/components/offline/change-text';
-import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { askToConfirm } from '@/components/ui/confirm';
@@ -35,7 +35,7 @@ export function UnsentChangeCard({ entry }: { entry: OutboxEntry }): ReactNode {
       <View className="flex-row flex-wrap items-center justify-between gap-x-6">
         <View className="shrink">
           {isPending ? (
-            <Badge icon="clock-outline" label="Waiting to send" />
+            <PendingBadge />
           ) : (
             <Button
               variant="link"

@@ -16,7 +16,7 @@ interface SaveTripButtonProps {
 export function SaveTripButton({ search, placeName }: SaveTripButtonProps): ReactNode {
   const navigation = useNavigation();
   const isOnline = useOnline();
-  const trips = useTrips();
+  const { data: trips = [] } = useTrips();
   const { mutate: saveTrip, isPending } = useSaveTrip();
 
   if (findMatchingTrip(trips, search)) {
