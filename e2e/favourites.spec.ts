@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { fetchFavourites } from './support/favourites';
+import { clickButton, signInByCode } from './support/member-steps';
 import {
   expect,
   expectNoAxeViolations,
@@ -37,7 +38,7 @@ async function touchHandle(page: Page, name: string) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   return {
     async moveBy(distance: number) {
-      for (const fraction of [0.1, 0.25, 0.5, 0.75, 1]) {
+      for (const fraction of [0.02, 0.1, 0.25, 0.5, 0.75, 1]) {
         const touchPoints = [{ x: start.x, y: start.y + distance * fraction }];
         await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
       }
@@ -46,9 +47,12 @@ async function touchHandle(page: Page, name: string) {
   };
 }
 
-test('1. Empty app, new member', async ({ page, createMember }) => {
-  await signIn(page, await createMember());
-  await page.goto('/');
+test('1. Empty app, new member', async ({ page, mail }) => {
+  await page.goto('/profile');
+  await clickButton(page, 'Sign in');
+  await signInByCode(page, mail, 'newcomer@example.org');
+  await page.getByLabel('Display name').fill('Ann');
+  await clickButton(page, 'Accept the rules and join');
 
   await page.getByRole('tab', { name: 'Favourites' }).click();
 

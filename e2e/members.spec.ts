@@ -1,15 +1,15 @@
 import { insertComment } from '@ferngate/backend/test/support/fixtures';
-import { clickButton } from './support/member-steps';
+import { clickButton, signInByCode } from './support/member-steps';
 import { expect, expectNoAxeViolations, saveScreenshots, signIn, test } from './support/test';
 
-test('5. Repeat rating', async ({ page, createArea, createMember, visitor }) => {
+test('5. Repeat rating', async ({ page, mail, createArea, createMember, visitor }) => {
   const area = await createArea();
   const member = await createMember();
   await member.put(`/areas/${area.id}/rating`, { stars: 4 });
-  await signIn(page, member);
   await page.goto(`/area/${area.id}`);
 
   await clickButton(page, 'Rate');
+  await signInByCode(page, mail, member.email);
   await expect(page.getByRole('radio', { name: '4 stars' })).toBeChecked();
   await page.getByRole('radio', { name: '2 stars' }).click();
   await saveScreenshots(page, 'rate-sheet');
