@@ -8,6 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { confirmDiscard } from '@/components/ui/confirm-discard';
 import { getErrorMessage } from '@/lib/errors';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> extends Pick<
@@ -23,6 +24,8 @@ interface SchemaForm<Input extends FieldValues, Output> extends Pick<
   'control' | 'getValues' | 'reset' | 'setFocus'
 > {
   submit: () => void;
+  /** Whether the form may close: never during a submission, and with changes only after asking. */
+  confirmClose: (hasChanges: boolean) => Promise<boolean>;
   isSubmitting: boolean;
   /** The message of a rejection of `onSubmit` that names none of the form's fields. */
   submitError: string | undefined;
@@ -59,12 +62,18 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     void handleSubmit((values) => onSubmit(values).catch(showSubmitError))();
   }
 
+  async function confirmClose(hasChanges: boolean): Promise<boolean> {
+    if (isSubmitting) return false;
+    return !hasChanges || confirmDiscard();
+  }
+
   return {
     control,
     getValues,
     reset,
     setFocus,
     submit,
+    confirmClose,
     isSubmitting,
     submitError: errors.root?.message,
   };

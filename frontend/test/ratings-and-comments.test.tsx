@@ -89,6 +89,17 @@ describe('the Rate & Comment sheet', () => {
     expect(await screen.findByLabelText('Your comment')).toHaveDisplayValue('Bring boots.');
   });
 
+  test('does not offer to discard a comment that is being sent', async () => {
+    await renderComments({ api: { createComment: () => new Promise(() => undefined) } });
+    await pressButton('Comment');
+    await fillField('Your comment', 'Bring boots.');
+    await pressButton('Post comment');
+
+    await pressButton('Close');
+
+    await expect(screen.findByText('Discard what you wrote?')).rejects.toThrow();
+  });
+
   test('removes the member’s rating', async () => {
     const area = createArea({
       myRating: 4,

@@ -11,6 +11,7 @@ import { deleteSharedFiles } from '@/services/share-file';
 import { appStorage } from '@/services/storage/app-storage';
 import { useSessionStore } from '@/store/session-store';
 import type { Api } from '@/types/api';
+import { tapMap } from './support/editor-steps';
 import { createArea, createUser } from './support/fixtures';
 import { fillField } from './support/form-steps';
 import { pressButton, renderApp } from './support/render';
@@ -199,6 +200,25 @@ describe('after a session has expired', () => {
 
     await pressButton('Comment');
     expect(await screen.findByLabelText('Your comment')).toHaveDisplayValue('');
+  });
+
+  test('the next member does not return to the former member’s editor', async () => {
+    const { api } = await renderApp({
+      user: formerUser,
+      route: { name: 'AreaEditor', params: { start: area.centroid } },
+      api: { requestSignInLink: async () => undefined, redeemSignIn: async () => session },
+    });
+    await tapMap(area.centroid);
+    await expireSession(api);
+    await act(async () => navigationRef.navigate('SignIn'));
+    await requestLink();
+
+    await fillField('Code', '12345678');
+    await pressButton('Continue');
+
+    await waitFor(() =>
+      expect(navigationRef.getRootState()?.routes).toMatchObject([{ name: 'Tabs' }])
+    );
   });
 
   test('the next member is not offered the former member’s Undo', async () => {

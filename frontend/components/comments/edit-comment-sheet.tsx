@@ -1,7 +1,6 @@
 import { TEXT_LIMITS } from '@ferngate/domain/limits';
 import { commentUpdateSchema, type CommentWithArea } from '@ferngate/domain/schemas/comment';
 import type { ReactNode } from 'react';
-import { confirmDiscard } from '@/components/ui/confirm-discard';
 import { Sheet } from '@/components/ui/sheet';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
@@ -35,7 +34,7 @@ export function EditCommentSheet({ comment, onClose }: EditCommentSheetProps): R
   });
 
   async function requestClose(): Promise<void> {
-    if (form.getValues('text') === savedText || (await confirmDiscard())) onClose();
+    if (await form.confirmClose(form.getValues('text') !== savedText)) onClose();
   }
 
   return (

@@ -5,7 +5,6 @@ import { useController, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { CountedTextField } from '@/components/comments/counted-text-field';
-import { confirmDiscard } from '@/components/ui/confirm-discard';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { SubmitButton } from '@/components/ui/submit-button';
@@ -39,7 +38,7 @@ export function NoteSheet({ favourite, visible, onClose }: NoteSheetProps): Reac
   const { value: mergedNotes, onChange: setMergedNotes } = field;
 
   async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
+    if (await form.confirmClose(isDirty)) onClose();
   }
 
   return (

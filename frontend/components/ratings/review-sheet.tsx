@@ -9,7 +9,6 @@ import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { CountedTextField } from '@/components/comments/counted-text-field';
 import { Button } from '@/components/ui/button';
-import { confirmDiscard } from '@/components/ui/confirm-discard';
 import { Sheet } from '@/components/ui/sheet';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { showErrorToast } from '@/components/ui/error-toast';
@@ -67,7 +66,7 @@ export function ReviewSheet({ area, mode, onClose }: ReviewSheetProps): ReactNod
   }
 
   async function requestClose(): Promise<void> {
-    if (form.getValues('text').trim() === '' || (await confirmDiscard())) closeSheet();
+    if (await form.confirmClose(form.getValues('text').trim() !== '')) closeSheet();
   }
 
   async function removeRating(): Promise<void> {

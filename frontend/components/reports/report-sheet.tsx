@@ -9,7 +9,6 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { CountedTextField } from '@/components/comments/counted-text-field';
 import { Card } from '@/components/ui/card';
-import { confirmDiscard } from '@/components/ui/confirm-discard';
 import { ErrorText } from '@/components/ui/error-text';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -52,7 +51,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
   }
 
   async function requestClose(): Promise<void> {
-    if (!form.getValues('note')?.trim() || (await confirmDiscard())) closeSheet();
+    if (await form.confirmClose(Boolean(form.getValues('note')?.trim()))) closeSheet();
   }
 
   return (
