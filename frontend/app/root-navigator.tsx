@@ -27,6 +27,9 @@ import { TripsScreen } from './screens/trips-screen';
 import { UnsentChangesScreen } from './screens/unsent-changes-screen';
 import { TabNavigator } from './tab-navigator';
 
+// Since iOS 26 a swipe from anywhere goes back, which would compete with drags on an editor's map.
+const EDITOR_OPTIONS = { fullScreenGestureEnabled: false };
+
 const Stack = createNativeStackNavigator<RootStackParamList>();
 type RootStack = typeof Stack;
 
@@ -53,8 +56,12 @@ export function RootNavigator(
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
         <Stack.Screen name="AreaDetail" component={AreaDetailScreen} />
-        <Stack.Screen name="AreaEditor" component={AreaEditorScreen} />
-        <Stack.Screen name="EntranceEditor" component={EntranceEditorScreen} />
+        <Stack.Screen name="AreaEditor" component={AreaEditorScreen} options={EDITOR_OPTIONS} />
+        <Stack.Screen
+          name="EntranceEditor"
+          component={EntranceEditorScreen}
+          options={EDITOR_OPTIONS}
+        />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="AccountName" component={AccountNameScreen} />
         <Stack.Screen name="AccountPassword" component={AccountPasswordScreen} />

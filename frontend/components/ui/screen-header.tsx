@@ -6,6 +6,8 @@ import { Text } from './text';
 
 export interface ScreenHeaderProps {
   title: string;
+  /** Muted text beside the title, or under it where both do not fit. */
+  caption?: string;
   backIcon?: 'arrow-left' | 'close';
   /** Defaults to going back one screen. */
   onBack?: () => void;
@@ -14,6 +16,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  caption,
   backIcon = 'arrow-left',
   onBack,
   trailing,
@@ -26,9 +29,12 @@ export function ScreenHeader({
         label={backIcon === 'close' ? 'Close' : 'Back'}
         onPress={() => (onBack ? onBack() : navigation.goBack())}
       />
-      <Text variant="heading" className="flex-1" numberOfLines={2}>
-        {title}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="heading" className="shrink" numberOfLines={2}>
+          {title}
+        </Text>
+        {caption ? <Text variant="muted">{caption}</Text> : null}
+      </View>
       {trailing}
     </View>
   );
