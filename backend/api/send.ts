@@ -9,6 +9,8 @@ import type { AppContext } from './context';
 const MIN_COMPRESSED_LENGTH = 1024;
 // Below this length, compressing takes less time than a round trip to the thread pool.
 const MAX_SYNCHRONOUS_LENGTH = 64 * 1024;
+// On coordinates the default level takes twice as long, to save a few per cent.
+const LARGE_TEXT_GZIP_LEVEL = 4;
 
 const gzipAsync = promisify(gzip);
 
@@ -42,7 +44,7 @@ export async function sendText(
   return c.body(
     text.length <= MAX_SYNCHRONOUS_LENGTH
       ? gzipSync(text, { level: constants.Z_BEST_SPEED })
-      : await gzipAsync(text)
+      : await gzipAsync(text, { level: LARGE_TEXT_GZIP_LEVEL })
   );
 }
 
