@@ -12,7 +12,6 @@ import {
 
 /** Selected as hexadecimal EWKB. Write one with `toGeometrySql`. */
 export const geometry = customType<{ data: string }>({ dataType: () => 'geometry' });
-export const geography = customType<{ data: string }>({ dataType: () => 'geography' });
 export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** Millisecond precision, so that a value is unchanged by a round trip through `Date`. */

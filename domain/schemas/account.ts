@@ -16,7 +16,7 @@ export const emailSchema = z
   .max(MAX_EMAIL_LENGTH)
   .regex(z.regexes.html5Email);
 
-export const displayNameSchema = createTextSchema('Name', TEXT_LIMITS.displayName);
+const displayNameSchema = createTextSchema('Name', TEXT_LIMITS.displayName);
 
 export const newPasswordSchema = z.string().refine((password) => {
   const length = countCodePoints(password);

@@ -18,7 +18,6 @@ export const areaTypeSchema = z.enum(AREA_TYPES);
 export type AreaType = z.infer<typeof areaTypeSchema>;
 
 export const AREA_STATUSES = ['active', 'hidden', 'merged'] as const;
-export type AreaStatus = (typeof AREA_STATUSES)[number];
 
 export const VISIT_FACTS = [
   'dogs',
@@ -99,7 +98,7 @@ const entranceListSchema = z
     `An area can have at most ${MAX_MEMBER_ENTRANCES_PER_AREA} entrances`
   );
 
-export const NO_ENTRANCE_MESSAGE = 'Add at least one entrance';
+const NO_ENTRANCE_MESSAGE = 'Add at least one entrance';
 
 export const areaCreateSchema = areaDetailsSchema
   .extend({

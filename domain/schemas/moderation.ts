@@ -60,7 +60,7 @@ const caseFields = {
   reports: z.array(reportSchema),
 };
 
-export const moderationCaseSchema = z.discriminatedUnion('targetType', [
+const moderationCaseSchema = z.discriminatedUnion('targetType', [
   z.object({ targetType: z.literal('area'), target: areaSchema, ...caseFields }),
   z.object({ targetType: z.literal('comment'), target: commentWithAreaSchema, ...caseFields }),
 ]);

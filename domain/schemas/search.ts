@@ -95,12 +95,12 @@ export const areasQuerySchema = searchQuerySchema
   .extend({ centre: centreParameter.optional(), bbox: bboxParameter.optional() })
   .refine((query) => query.centre ?? query.bbox, { path: ['centre'], message: CENTRE_MESSAGE });
 
-export const mapAreaSchema = areaCardSchema
+const mapAreaSchema = areaCardSchema
   .omit({ sketch: true, distanceM: true, nearestEntrance: true })
   .extend({ geometry: outlineSchema });
 export type MapArea = z.infer<typeof mapAreaSchema>;
 
-export const clusterSchema = latLonSchema.extend({ count: z.int() });
+const clusterSchema = latLonSchema.extend({ count: z.int() });
 export type Cluster = z.infer<typeof clusterSchema>;
 
 export const viewportSchema = z.object({

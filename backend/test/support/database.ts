@@ -15,5 +15,3 @@ export async function createTestDatabase(template = inject('templateDatabaseName
   }
   return { name, url, db, drop };
 }
-
-export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
