@@ -120,6 +120,17 @@ test('long unbroken text does not widen an area page', async ({ page, createArea
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
 });
 
+test('an entrance’s coordinates stay on one line at 320 px', async ({ page, createArea }) => {
+  const area = await createArea(BEECHWOOD);
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await page.goto(`/area/${area.id}`);
+
+  const coordinates = page.getByText('47.14000, 9.53100');
+  const lineHeight = await coordinates.evaluate((element) => getComputedStyle(element).lineHeight);
+  await expect(coordinates).toHaveCSS('height', lineHeight);
+});
+
 for (const entranceCount of [16, 50]) {
   test(`an area with the longest description and ${entranceCount} entrances prints on one sheet`, async ({
     page,

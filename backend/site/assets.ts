@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { basename, dirname, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { Hono } from 'hono';
 import type { AppEnv } from '../api/context';
 import { sendText } from '../api/send';
@@ -25,7 +25,6 @@ const stylesheet = [...fonts.map((font) => font.styles), BASE_STYLES, AREA_STYLE
 
 /** The query changes with the content, so that a release is not shown with a cached stylesheet. */
 export const STYLESHEET_URL = `/assets/site.css?v=${hash('sha1', stylesheet).slice(0, 12)}`;
-export const FAVICON_URL = '/assets/favicon.png';
 export const ICON_URL = '/assets/icon.png';
 
 export const assetRoutes = new Hono<AppEnv>();
@@ -43,9 +42,7 @@ function addFileRoute(url: string, path: string, contentType: string): void {
   );
 }
 
-for (const url of [FAVICON_URL, ICON_URL]) {
-  addFileRoute(url, join(import.meta.dirname, 'images', basename(url)), 'image/png');
-}
+addFileRoute(ICON_URL, join(import.meta.dirname, 'images/icon.png'), 'image/png');
 for (const { directory, styles } of fonts) {
   for (const path of styles.match(FONT_PATH_PATTERN) ?? []) {
     addFileRoute(`/assets/${path}`, join(directory, path), 'font/woff2');

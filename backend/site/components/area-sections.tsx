@@ -34,7 +34,7 @@ function DestinationRow({
         <strong>{label}</strong>
         <p class="muted">
           {kindName && `${kindName} · `}
-          {`${lat.toFixed(5)},\u00A0${lon.toFixed(5)}`}
+          <span class="coordinates">{`${lat.toFixed(5)}, ${lon.toFixed(5)}`}</span>
         </p>
       </div>
       <a

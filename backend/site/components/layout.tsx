@@ -2,7 +2,7 @@ import { PALETTES } from '@ferngate/domain/palette';
 import { raw } from 'hono/html';
 import type { PropsWithChildren } from 'hono/jsx';
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { FAVICON_URL, ICON_URL, STYLESHEET_URL } from '../assets';
+import { ICON_URL, STYLESHEET_URL } from '../assets';
 import { useSettings } from '../render';
 import { Icon } from './icon';
 
@@ -59,14 +59,14 @@ export function Layout({
         ) : (
           <meta name="robots" content="noindex" />
         )}
-        <link rel="icon" href={FAVICON_URL} />
+        <link rel="icon" href={ICON_URL} />
         <link rel="stylesheet" href={STYLESHEET_URL} />
         {structuredData && <StructuredData value={structuredData} />}
       </head>
       <body>
         <header class="site-header frame row">
           <a class="brand" href="/">
-            <img src={FAVICON_URL} alt="" width="32" height="32" />
+            <img src={ICON_URL} alt="" width="32" height="32" />
             Ferngate
           </a>
           <a class="link" href="/explore">

@@ -44,9 +44,9 @@ export function PrivacyPage(): JSX.Element {
             of the IP or e-mail address. A count is deleted about an hour after its last use.
           </li>
           <li>
-            When you ask for a sign-in e-mail, we store the address with a hash of the link and the
-            code. They expire after {SIGN_IN_LINK_LIFETIME_MINUTES} minutes, and are deleted soon
-            after.
+            When you ask for an e-mail to sign in or to delete your account, we store the address
+            with a hash of the link and the code. They expire after {SIGN_IN_LINK_LIFETIME_MINUTES}{' '}
+            minutes, and are deleted soon after.
           </li>
         </ul>
 
@@ -70,8 +70,8 @@ export function PrivacyPage(): JSX.Element {
           </li>
           <li>
             <strong>To run the service:</strong> a hash of each device’s sign-in token with when it
-            was last used, until you sign out or leave it unused for {SESSION_IDLE_DAYS} days, and
-            the times of your latest posts, for about a day.
+            was made and last used, until you sign out or leave it unused for {SESSION_IDLE_DAYS}{' '}
+            days, and the times of your latest posts, for about a day.
           </li>
         </ul>
 
@@ -80,7 +80,8 @@ export function PrivacyPage(): JSX.Element {
           The app keeps your sign-in token in the phone’s secure storage. To work offline, it also
           stores your filters, recent places and searches, the areas you viewed, your account
           details, favourites, saved trips, drafts and unsent changes. Signing out removes all but
-          your filters, recent places and saved trips.
+          your filters, recent places and saved trips. Your phone’s own backup may include what the
+          app stores.
         </p>
 
         <h2>Other companies</h2>
@@ -101,11 +102,15 @@ export function PrivacyPage(): JSX.Element {
 
         <h2>A copy, and deletion</h2>
         <p>
-          In the app’s Profile you can download everything we hold about you, and delete your
-          account. You can also <a href="/delete-account">delete it here</a>, without the app. It
-          happens at once:
+          In the app’s Profile you can download your account’s details and everything you have
+          added, and delete your account. You can also <a href="/delete-account">delete it here</a>,
+          without the app. It happens at once:
         </p>
         <DeletionEffects />
+        <p>
+          The moderators’ log, and their copies of any reported text that you leave behind, stay
+          without your name or address.
+        </p>
         <ContactSection />
       </article>
     </Layout>

@@ -41,6 +41,7 @@ summary { padding-block: 0.75rem; color: var(--primary); font-size: 0.875rem; fo
 .entrance { display: flex; align-items: center; gap: 0.75rem; }
 .entrance > div { flex: 1; }
 .entrance .link { flex: none; }
+.coordinates { display: inline-block; }
 .number {
   flex: none; width: 2rem; border-radius: 50%; background: var(--tint); color: var(--primary-foreground);
   font-size: 0.875rem; font-weight: 600; line-height: 2rem; text-align: center;
@@ -51,6 +52,11 @@ summary { padding-block: 0.75rem; color: var(--primary); font-size: 0.875rem; fo
 .histogram li { display: grid; grid-template-columns: auto 1fr 2.5rem; align-items: center; gap: 0.5rem; }
 .histogram svg { width: 100%; height: 6px; border-radius: 3px; background: var(--muted); fill: var(--star); }
 
+@media screen and (max-width: 23rem) {
+  .entrance .link { flex-direction: column; justify-content: center; gap: 0; }
+  .area-card .row { flex-wrap: wrap; }
+  .area-card .row > :first-child { flex-basis: 100%; }
+}
 @media screen and (min-width: 48rem) {
   .search-fields { grid-template-columns: 3fr 3fr 2fr auto; }
   .search-fields > :is(:first-child, :last-child) { grid-column: auto; }

@@ -36,7 +36,7 @@ a { color: var(--primary); text-underline-offset: 3px; }
 .link { gap: 0.25rem; font-size: 0.875rem; font-weight: 600; }
 .link:hover { text-decoration: underline; }
 main { flex: 1; padding-block: 1rem 3rem; }
-.site-footer { border-top: 1px solid var(--border); padding-block: 0.5rem; }
+.site-footer { border-top: 1px solid var(--border); padding-block: 0.5rem 1.25rem; }
 .site-footer .row { gap: 0 1.5rem; }
 
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 0.5rem; }
