@@ -1,5 +1,5 @@
 import { createProjection, fitCamera, type Camera, type Point } from '@ferngate/domain/projection';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -36,12 +36,15 @@ export function useLiveCamera({
   const { x, y, resolution } = fitCamera(bbox, size);
   const camera = useSharedValue<Camera>({ x, y, resolution });
   const committedCamera = useSharedValue<Camera>({ x, y, resolution });
+  // The JS thread's copy of `committedCamera`, which the UI thread can be a whole gesture ahead of.
+  const reportedCamera = useRef<Camera>({ x, y, resolution });
   const animationTarget = useSharedValue<Camera | null>(null);
   const hasOverlay = onViewportMove !== undefined;
 
   useLayoutEffect(() => {
     const target = { x, y, resolution };
-    if (isSameCamera(target, committedCamera.get())) return;
+    if (isSameCamera(target, reportedCamera.current)) return;
+    reportedCamera.current = target;
 
     // An overlay is redrawn for the new viewport at once, so the map must not lag behind it.
     const isAnimated =
@@ -52,6 +55,7 @@ export function useLiveCamera({
   }, [x, y, resolution, hasOverlay, camera, committedCamera, animationTarget]);
 
   const reportViewport = (movedCamera: Camera): void => {
+    reportedCamera.current = movedCamera;
     onViewportChange?.(createProjection(movedCamera, size).bbox);
   };
 

@@ -1,6 +1,6 @@
 import { createProjection, fitCamera, type Camera, type Point } from '@ferngate/domain/projection';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,8 +11,9 @@ import { CameraLayer } from './camera-layer';
 import { MapDrawing, type MapBackdrop } from './map-drawing';
 import { findMarkerAt } from './marker-layout';
 
-// Android keeps an SVG as a bitmap, so memory grows with the square of this.
-const OVERSCAN = 240;
+// Android keeps an SVG as a bitmap, so a dense screen gets fewer points of overscan.
+const MAX_OVERSCAN = { points: 240, pixels: 480 };
+const OVERSCAN = Math.min(MAX_OVERSCAN.points, Math.floor(MAX_OVERSCAN.pixels / PixelRatio.get()));
 
 interface MapCanvasProps extends MapViewProps {
   liveCamera: LiveCamera;

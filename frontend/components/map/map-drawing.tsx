@@ -92,7 +92,9 @@ export function MapDrawing({
             role="button"
             aria-label={marker.label}
             onPress={() => onMarkerPress?.(marker)}
-            className="active:opacity-70"
+            // On Android a radius gives the view a background. Without one, gesture-handler also
+            // passes the touch to the map underneath.
+            className="rounded-full active:opacity-70"
             style={[styles.marker, position]}>
             <MarkerBadge marker={marker} />
           </Pressable>
