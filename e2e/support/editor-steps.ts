@@ -32,6 +32,10 @@ export function getFrame(locator: Locator) {
   });
 }
 
+export async function getCentre(locator: Locator) {
+  return (await getFrame(locator)).centre;
+}
+
 export async function tapMap(page: Page, ...points: Point[]) {
   // The scale appears once the map has been laid out and takes touches.
   await expect(getEditorMap(page).getByText(/^\d+ k?m$/)).toBeVisible();
@@ -39,11 +43,15 @@ export async function tapMap(page: Page, ...points: Point[]) {
   for (const { x, y } of points) await page.touchscreen.tap(x, y);
 }
 
-export async function dragHandle(page: Page, name: string, offset: Point) {
-  const { centre } = await getFrame(getButton(page, name));
-  await page.mouse.move(centre.x, centre.y);
+/** Leaves the mouse button down. */
+export async function pressAndDrag(page: Page, start: Point, offset: Point) {
+  await page.mouse.move(start.x, start.y);
   await page.mouse.down();
-  await page.mouse.move(centre.x + offset.x, centre.y + offset.y, { steps: 20 });
+  await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 20 });
+}
+
+export async function dragHandle(page: Page, name: string, offset: Point) {
+  await pressAndDrag(page, await getCentre(getButton(page, name)), offset);
   await page.mouse.up();
 }
 

@@ -5,8 +5,8 @@ import { panCamera, zoomCamera } from '@/lib/camera-motion';
 import type { LiveCamera } from './use-live-camera';
 
 const TOUCH_SLOP = 8;
-// Where the map takes no long press, a corner that is placed slowly still counts.
-const TAP_MAX_DURATION_MS = 10_000;
+/** Where there is no long press, a slow tap still counts. */
+export const TAP_MAX_DURATION_MS = 10_000;
 const DOUBLE_TAP_MAX_DELAY_MS = 220;
 const DOUBLE_TAP_MAX_DISTANCE = 32;
 const MIN_FLING_SPEED = 300;

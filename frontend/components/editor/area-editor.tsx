@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/screen-header';
-import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useAreaDraft } from '@/hooks/use-area-draft';
 import { useSaveArea } from '@/hooks/use-area-mutations';
@@ -61,11 +60,7 @@ export function AreaEditor({ area, start }: AreaEditorProps): ReactNode {
   const headerProps: ScreenHeaderProps = {
     title: area ? 'Edit area' : 'Add an area',
     backIcon: step === 'outline' ? 'close' : 'arrow-left',
-    trailing: (
-      <Text variant="muted" className="max-w-[40%] text-right">
-        {STEP_LABELS[step]}
-      </Text>
-    ),
+    caption: STEP_LABELS[step],
   };
 
   if (step === 'details') {

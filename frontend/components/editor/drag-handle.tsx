@@ -1,13 +1,14 @@
 import type { Point, Projection } from '@ferngate/domain/projection';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import {
   Gesture,
   GestureDetector,
+  PointerType,
   type PanGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { TAP_MAX_DURATION_MS } from '@/hooks/use-map-gestures';
 import { normalisePoint } from '@/lib/outline-draft';
 
 const HANDLE_SIZE = 44;
@@ -36,11 +37,11 @@ export function DragHandle({
   children,
 }: DragHandleProps): ReactNode {
   const [draggedPoint, setDraggedPoint] = useState<Point | null>(null);
-  const hasPressedIn = useSharedValue(false);
-  const hasDragged = useSharedValue(false);
   const origin = projection.project(position);
   const { width, height } = projection.size;
-  if (origin.x < 0 || origin.y < 0 || origin.x > width || origin.y > height) return null;
+  const isOutside = origin.x < 0 || origin.y < 0 || origin.x > width || origin.y > height;
+  // The panel can grow over the origin during a drag, which must still end.
+  if (isOutside && !draggedPoint) return null;
 
   function getDraggedPoint(event: PanGestureHandlerEventPayload): Point {
     return {
@@ -53,8 +54,6 @@ export function DragHandle({
     .withTestId(`Drag ${label}`)
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE)
-    .onBegin(() => hasDragged.set(false))
-    .onStart(() => hasDragged.set(true))
     .onUpdate((event) => {
       const point = getDraggedPoint(event);
       setDraggedPoint(point);
@@ -66,10 +65,19 @@ export function DragHandle({
       onDrag?.(null);
     });
 
-  /** A drag ends on the handle, and so does the tap that created it. Neither is a press. */
-  function handlePress(): void {
-    if (hasPressedIn.get() && !hasDragged.get()) onPress?.();
-    hasDragged.set(false);
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .maxDuration(TAP_MAX_DURATION_MS)
+    .onStart(({ pointerType }) => {
+      if (pointerType !== PointerType.KEY) onPress?.();
+    });
+
+  /**
+   * A key press has no position. Touches are left to `tapGesture`, because `Pressable` can also
+   * report the end of a drag, or the tap on the map that created this handle.
+   */
+  function handleKeyPress({ nativeEvent }: GestureResponderEvent): void {
+    if (!nativeEvent.pageX) onPress?.();
   }
 
   const { x, y } = draggedPoint ?? origin;
@@ -80,13 +88,12 @@ export function DragHandle({
     height: HANDLE_SIZE,
   };
   return (
-    <GestureDetector gesture={dragGesture}>
+    <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
       <View collapsable={false} className="absolute" style={frame}>
         <Pressable
           role={onPress ? 'button' : 'img'}
           aria-label={label}
-          onPressIn={() => hasPressedIn.set(true)}
-          onPress={handlePress}
+          onPress={handleKeyPress}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={onPress}
           className="flex-1 items-center justify-center rounded-full active:bg-primary/20">

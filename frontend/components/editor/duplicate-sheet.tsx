@@ -24,8 +24,6 @@ export function DuplicateSheet({
   onClose,
 }: DuplicateSheetProps): ReactNode {
   const navigation = useNavigation();
-  // The figure colours by type, which the new area shares with every candidate.
-  const contrastingType = candidates[0]?.type === 'other' ? 'forest' : 'other';
 
   return (
     <Sheet
@@ -47,7 +45,13 @@ export function DuplicateSheet({
           height={160}
           areas={[
             ...candidates,
-            { id: 'draft', name: 'your area', type: contrastingType, geometry: outline },
+            {
+              id: 'draft',
+              name: 'your area',
+              type: 'other',
+              colour: 'foreground',
+              geometry: outline,
+            },
           ]}
         />
       </View>

@@ -13,9 +13,9 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { MapButton } from '@/components/map/map-button';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
-import { IconButton } from '@/components/ui/icon-button';
 import { usePalette } from '@/hooks/use-palette';
 import { useUndo } from '@/hooks/use-undo';
 import { getDraftPolygon } from '@/lib/outline-draft';
@@ -113,7 +113,7 @@ export function EntrancesStep({
           />
         ))
       }
-      controls={<IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={handleUndo} />}
+      controls={<MapButton icon="undo" label="Undo" disabled={!canUndo} onPress={handleUndo} />}
       locateLabel={
         activity.type === 'moving' ? 'Move it to where I stand' : 'Add an entrance where I stand'
       }

@@ -4,6 +4,7 @@ import type { Bbox } from '@ferngate/domain/schemas/geometry';
 import { selectionAsync } from 'expo-haptics';
 import { useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { MapButton } from '@/components/map/map-button';
 import { toPositionMarker } from '@/components/map/map-features';
 import { MapSurface, type MapSurfaceHandle } from '@/components/map/map-surface';
 import { ErrorText } from '@/components/ui/error-text';
@@ -18,8 +19,8 @@ import { normalisePoint } from '@/lib/outline-draft';
 import type { MapMarker, MapPolygon } from '@/types/map-view';
 import { CoordinatesSheet } from './coordinates-sheet';
 
-// With large text the panel scrolls, so that part of the map stays in view.
-const MAX_PANEL_FRACTION = 0.4;
+// Of the height below the header. With large text the panel scrolls, and the map stays in view.
+const MAX_PANEL_FRACTION = 0.42;
 
 export interface MapFormProps {
   /** For a parent that also moves the map. */
@@ -72,6 +73,7 @@ export function MapForm({
   const palette = usePalette();
   const { position: devicePosition, isLocating, locate } = usePosition();
   const { height } = useWindowDimensions();
+  const [headerHeight, setHeaderHeight] = useState(0);
   useAnnouncement(summary);
 
   // A slow location fix, or a quick second tap, must not call the `onPick` of an earlier render,
@@ -101,7 +103,7 @@ export function MapForm({
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerClassName="gap-2"
-        style={{ maxHeight: height * MAX_PANEL_FRACTION }}>
+        style={{ maxHeight: (height - headerHeight) * MAX_PANEL_FRACTION }}>
         <View className="flex-row items-center gap-1">
           <View className="flex-1">
             <Text variant="strong">{summary}</Text>
@@ -123,7 +125,11 @@ export function MapForm({
 
   return (
     <Screen fullBleed banner={banner} footer={footer}>
-      <View className="border-b border-border">{header}</View>
+      <View
+        className="border-b border-border"
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+        {header}
+      </View>
       <MapSurface
         {...surfaceProps}
         ref={mapRef}
@@ -135,7 +141,7 @@ export function MapForm({
         controls={
           <>
             {controls}
-            <IconButton
+            <MapButton
               icon="crosshairs-gps"
               label={locateLabel}
               disabled={isLocating}

@@ -1,20 +1,25 @@
 import { toLatLon } from '@ferngate/domain/geometry';
 import { buildOutlinePath, type Projection } from '@ferngate/domain/projection';
 import type { LatLon } from '@ferngate/domain/schemas/common';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { OUTLINE_FILL_OPACITY } from '@/components/map/map-drawing';
 import { usePalette } from '@/hooks/use-palette';
-import { checkOutlineDraft, getDraftPolygon, moveVertex } from '@/lib/outline-draft';
+import { getDraftPolygon, moveVertex } from '@/lib/outline-draft';
 import type { OutlineDraft } from '@/types/area-draft';
 import { DragHandle } from './drag-handle';
 
 interface OutlineOverlayProps {
   projection: Projection;
   outline: OutlineDraft;
+  /** `outline`, or its preview during a drag. */
+  shownOutline: OutlineDraft;
+  hasError: boolean;
   selectedIndex: number | null;
   onSelect: (index: number | null) => void;
+  /** Called during a drag, and with null when it ends. */
+  onPreview: (outline: OutlineDraft | null) => void;
   onChange: (outline: OutlineDraft) => void;
 }
 
@@ -27,15 +32,15 @@ function listHandlePositions({ mode, vertices, centre }: OutlineDraft): LatLon[]
 export function OutlineOverlay({
   projection,
   outline,
+  shownOutline,
+  hasError,
   selectedIndex,
   onSelect,
+  onPreview,
   onChange,
 }: OutlineOverlayProps): ReactNode {
   const palette = usePalette();
-  // Local state, so that a drag redraws the overlay and not the map under it.
-  const [draggedOutline, setDraggedOutline] = useState<OutlineDraft | null>(null);
-  const drawnOutline = draggedOutline ?? outline;
-  const colour = checkOutlineDraft(drawnOutline).error ? palette.destructive : palette.primary;
+  const colour = hasError ? palette.destructive : palette.primary;
   const isPolygon = outline.mode === 'polygon';
 
   function moveHandle(index: number, position: LatLon): OutlineDraft {
@@ -47,14 +52,14 @@ export function OutlineOverlay({
       <View aria-hidden pointerEvents="none">
         <Svg {...projection.size}>
           <Path
-            d={buildOutlinePath(getDraftPolygon(drawnOutline), projection)}
+            d={buildOutlinePath(getDraftPolygon(shownOutline), projection)}
             fill={colour}
             fillOpacity={OUTLINE_FILL_OPACITY}
             stroke={colour}
             strokeWidth={2.5}
             strokeLinejoin="round"
           />
-          {listHandlePositions(drawnOutline)
+          {listHandlePositions(shownOutline)
             .map(projection.project)
             .map(({ x, y }, index) => (
               <Circle
@@ -76,7 +81,7 @@ export function OutlineOverlay({
           projection={projection}
           position={position}
           onPress={isPolygon ? () => onSelect(index === selectedIndex ? null : index) : undefined}
-          onDrag={(dragged) => setDraggedOutline(dragged && moveHandle(index, dragged))}
+          onDrag={(dragged) => onPreview(dragged && moveHandle(index, dragged))}
           onDrop={(dropped) => onChange(moveHandle(index, dropped))}
         />
       ))}

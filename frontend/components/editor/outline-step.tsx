@@ -2,9 +2,9 @@ import { movePoint, toLatLon } from '@ferngate/domain/geometry';
 import { encloseCircle } from '@ferngate/domain/projection';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import { useRef, useState, type ReactNode } from 'react';
+import { MapButton } from '@/components/map/map-button';
 import type { MapSurfaceHandle } from '@/components/map/map-surface';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { useUndo } from '@/hooks/use-undo';
 import {
   checkOutlineDraft,
@@ -39,18 +39,21 @@ export function OutlineStep({
   const mapRef = useRef<MapSurfaceHandle>(null);
   const { canUndo, commitChange, undoChange } = useUndo(outline, onChange);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const [slidingRadiusM, setSlidingRadiusM] = useState<number | null>(null);
-  const shownOutline = slidingRadiusM === null ? outline : { ...outline, radiusM: slidingRadiusM };
+  // The outline while a handle or the radius slider is dragged. It is stored only on release.
+  const [previewOutline, setPreviewOutline] = useState<OutlineDraft | null>(null);
+  const shownOutline = previewOutline ?? outline;
   const selectedVertex = selectedIndex === null ? undefined : outline.vertices[selectedIndex];
   const { isValid, error } = checkOutlineDraft(shownOutline);
 
   function commitOutline(changed: OutlineDraft, nextSelectedIndex: number | null = null): void {
     setSelectedIndex(nextSelectedIndex);
+    setPreviewOutline(null);
     commitChange(changed);
   }
 
   function handleUndo(): void {
     setSelectedIndex(null);
+    setPreviewOutline(null);
     undoChange();
   }
 
@@ -63,7 +66,6 @@ export function OutlineStep({
   }
 
   function commitRadius(radiusM: number): void {
-    setSlidingRadiusM(null);
     commitOutline({ ...outline, radiusM });
     if (outline.centre) mapRef.current?.showBbox(encloseCircle(outline.centre, 1.5 * radiusM));
   }
@@ -87,20 +89,23 @@ export function OutlineStep({
       renderOverlay={(projection) => (
         <OutlineOverlay
           projection={projection}
-          outline={shownOutline}
+          outline={outline}
+          shownOutline={shownOutline}
+          hasError={error !== undefined}
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
+          onPreview={setPreviewOutline}
           onChange={commitOutline}
         />
       )}
-      controls={<IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={handleUndo} />}
+      controls={<MapButton icon="undo" label="Undo" disabled={!canUndo} onPress={handleUndo} />}
       locateLabel={getLocateLabel(outline, selectedIndex)}
       onPick={(point) => commitOutline(placePoint(point))}
       action={<Button label="Next: entrances" disabled={!isValid} onPress={onNext} />}>
       {outline.mode === 'circle' && (
         <RadiusField
           radiusM={outline.radiusM}
-          onSlide={setSlidingRadiusM}
+          onSlide={(radiusM) => setPreviewOutline({ ...outline, radiusM })}
           onChange={commitRadius}
         />
       )}

@@ -12,10 +12,10 @@ import {
   type Ref,
 } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/icon-button';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useMapViewport } from '@/hooks/use-map-viewport';
 import type { MapViewProps } from '@/types/map-view';
+import { MapButton } from './map-button';
 import { MapOverlay, type MapOverlayHandle } from './map-overlay';
 import { PaperView } from './paper-view';
 import { ScaleBar } from './scale-bar';
@@ -39,7 +39,7 @@ interface MapSurfaceProps extends Partial<
   onProjectionChange?: (projection: Projection) => void;
   /** Draws above the map. Touches that miss the returned views reach the map. */
   renderOverlay?: (projection: Projection) => ReactNode;
-  /** `IconButton`s to show below the zoom buttons. */
+  /** `MapButton`s to show below the zoom buttons. */
   controls?: ReactNode;
   /** Floats along the bottom edge, below the scale and the buttons. */
   footer?: ReactNode;
@@ -111,12 +111,15 @@ export function MapSurface({
           )}
         </>
       )}
-      <View pointerEvents="box-none" className="absolute inset-x-4 bottom-4 gap-3">
-        <View pointerEvents="box-none" className="flex-row items-end">
+      <View pointerEvents="box-none" className="absolute inset-4 gap-3">
+        <View pointerEvents="box-none" className="flex-1 flex-row items-end">
           {projection && <ScaleBar projection={projection} />}
-          <View pointerEvents="box-none" className="ml-auto gap-2">
-            <IconButton icon="plus" label="Zoom in" onPress={() => zoomBy(2)} />
-            <IconButton icon="minus" label="Zoom out" onPress={() => zoomBy(0.5)} />
+          {/* The column wraps when large text leaves the map too short for it. */}
+          <View
+            pointerEvents="box-none"
+            className="flex-1 flex-wrap content-end justify-end gap-2 self-stretch">
+            <MapButton icon="plus" label="Zoom in" onPress={() => zoomBy(2)} />
+            <MapButton icon="minus" label="Zoom out" onPress={() => zoomBy(0.5)} />
             {controls}
           </View>
         </View>
