@@ -2,6 +2,7 @@ import { createSquare, DEFAULT_CENTRE } from '@ferngate/backend/test/support/fix
 import { movePoint } from '@ferngate/domain/geometry';
 import { measurePixelDistance, type Point } from '@ferngate/domain/projection';
 import type { Locator, Page } from '@playwright/test';
+import { getCentre, pressAndDrag } from './support/editor-steps';
 import {
   expect,
   expectNoAxeViolations,
@@ -37,13 +38,6 @@ async function openMap(page: Page) {
   return { map, wood, pond, preview: map.getByTestId('area-preview') };
 }
 
-function getCentre(locator: Locator): Promise<Point> {
-  return locator.evaluate((element) => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    return { x: x + width / 2, y: y + height / 2 };
-  });
-}
-
 function expectCentre(locator: Locator, expected: Point, tolerance = 2) {
   return expect
     .poll(async () => measurePixelDistance(await getCentre(locator), expected))
@@ -52,12 +46,6 @@ function expectCentre(locator: Locator, expected: Point, tolerance = 2) {
 
 function scaleAbout(focus: Point, point: Point, factor: number): Point {
   return { x: focus.x + (point.x - focus.x) * factor, y: focus.y + (point.y - focus.y) * factor };
-}
-
-async function pressAndDrag(page: Page, start: Point, offset: Point) {
-  await page.mouse.move(start.x, start.y);
-  await page.mouse.down();
-  await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 20 });
 }
 
 test('a marker opens a preview, which leads to Area Detail', async ({ page }) => {
@@ -237,6 +225,22 @@ test('with no map handed in, the tab shows the search’s outlines on paper', as
 
   await expect(map.getByTestId('map-outline')).toHaveCount(2);
   await expect(map.getByText('Vaduz')).toHaveCount(0);
+});
+
+test('with no map handed in, the tab moves to the results of a changed search', async ({
+  page,
+  createArea,
+}) => {
+  const centre = movePoint(DEFAULT_CENTRE, 20_000, 90);
+  await omitMap(page);
+  const { map } = await openMap(page);
+  await createArea({ name: 'High Pasture', type: 'meadow', centre });
+
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('checkbox', { name: 'Meadow' }).click();
+  await page.getByRole('tab', { name: 'Map' }).click();
+
+  await expect(map.getByRole('button', { name: 'High Pasture, Meadow' })).toBeVisible();
 });
 
 test('with no position, the local map opens on the world and names its largest towns', async ({

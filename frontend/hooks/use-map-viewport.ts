@@ -28,7 +28,6 @@ interface MapViewport {
 }
 
 export function useMapViewport(initialBbox: Bbox): MapViewport {
-  const [pendingBbox, setPendingBbox] = useState<Bbox | null>(null);
   const [state, setState] = useState<ViewportState | null>(null);
   const projection = useMemo(() => state && createProjection(state.camera, state.size), [state]);
 
@@ -48,7 +47,7 @@ export function useMapViewport(initialBbox: Bbox): MapViewport {
       if (!previous)
         return {
           size,
-          camera: clampCamera(fitCamera(pendingBbox ?? initialBbox, size, FIT_PADDING), size),
+          camera: clampCamera(fitCamera(initialBbox, size, FIT_PADDING), size),
         };
 
       // The top left corner stays, so that a growing footer moves nothing under the finger.
@@ -63,7 +62,6 @@ export function useMapViewport(initialBbox: Bbox): MapViewport {
   }
 
   function showBbox(bbox: Bbox, padding = FIT_PADDING): void {
-    if (!state) setPendingBbox(bbox);
     updateCamera(({ size }) => fitCamera(bbox, size, padding));
   }
 

@@ -5,15 +5,15 @@ import type { LatLon } from '@ferngate/domain/schemas/common';
 import type { Bbox } from '@ferngate/domain/schemas/geometry';
 import type { MapArea } from '@ferngate/domain/schemas/search';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { IconButton } from '@/components/ui/icon-button';
 import { useMapAreas } from '@/hooks/use-map-areas';
 import { usePalette } from '@/hooks/use-palette';
 import { usePosition } from '@/hooks/use-position';
 import { requireContributor } from '@/services/require-contributor';
 import { clearFilters, hasActiveFilters, useFilterStore } from '@/store/filter-store';
 import { AreaPreview } from './area-preview';
+import { MapButton } from './map-button';
 import { toAreaMarker, toAreaPolygon, toClusterMarker, toPositionMarker } from './map-features';
 import { MapNotice } from './map-notice';
 import { MapSurface, type MapSurfaceHandle } from './map-surface';
@@ -29,11 +29,12 @@ function findAreaAt(areas: MapArea[], position: LatLon): MapArea | undefined {
 }
 
 interface AreaMapProps {
-  initialBbox: Bbox;
+  /** The map opens on it, and returns to it whenever it changes. */
+  searchBbox: Bbox;
   searchResults: AreaCard[];
 }
 
-export function AreaMap({ initialBbox, searchResults }: AreaMapProps): ReactElement {
+export function AreaMap({ searchBbox, searchResults }: AreaMapProps): ReactElement {
   const navigation = useNavigation();
   const palette = usePalette();
   const { position, isLocating, locate } = usePosition();
@@ -42,6 +43,10 @@ export function AreaMap({ initialBbox, searchResults }: AreaMapProps): ReactElem
   const [projection, setProjection] = useState<Projection | null>(null);
   const [selectedId, setSelectedId] = useState<string>();
   const { areas, clusters, status, refetch } = useMapAreas(projection, searchResults);
+
+  useEffect(() => {
+    mapRef.current?.showBbox(searchBbox);
+  }, [searchBbox]);
 
   const polygons = areas.map((area) => ({
     ...toAreaPolygon(area, palette),
@@ -60,11 +65,12 @@ export function AreaMap({ initialBbox, searchResults }: AreaMapProps): ReactElem
   const markers = [
     ...areaMarkers.filter((marker) => marker.isSelected),
     ...areaMarkers.filter((marker) => !marker.isSelected),
+    // Before the clusters, so that it is not drawn over a count.
+    ...(position ? [toPositionMarker(position, palette)] : []),
     ...clusters.map((cluster) => ({
       ...toClusterMarker(cluster, palette),
       onPress: () => mapRef.current?.zoomBy(CLUSTER_ZOOM_FACTOR, cluster),
     })),
-    ...(position ? [toPositionMarker(position, palette)] : []),
   ];
 
   async function addArea(start: LatLon | undefined): Promise<void> {
@@ -105,7 +111,7 @@ export function AreaMap({ initialBbox, searchResults }: AreaMapProps): ReactElem
       <MapSurface
         ref={mapRef}
         label="Map of areas"
-        initialBbox={initialBbox}
+        initialBbox={searchBbox}
         polygons={polygons}
         markers={markers}
         onPress={(pressed) => setSelectedId(findAreaAt(areas, pressed)?.id)}
@@ -113,12 +119,12 @@ export function AreaMap({ initialBbox, searchResults }: AreaMapProps): ReactElem
         onProjectionChange={setProjection}
         controls={
           <>
-            <IconButton
+            <MapButton
               icon="map-marker-plus-outline"
               label="Add an area"
               onPress={() => addArea(projection?.centre)}
             />
-            <IconButton
+            <MapButton
               icon="crosshairs-gps"
               label="Show my position"
               disabled={isLocating}
