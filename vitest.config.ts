@@ -1,8 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // More than four test servers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {

@@ -17,6 +17,7 @@ const TRANSPILED_PACKAGES = [
 module.exports = {
   // With an empty cache, the first test also transpiles the modules that load lazily.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],

@@ -48,7 +48,7 @@ describe('the hourly limit', () => {
     expect((await visitor.get(path)).body.items).toHaveLength(10);
   });
 
-  test('responds with the spec’s message and Retry-After', async () => {
+  test('responds with its message and Retry-After', async () => {
     const { member, area } = await setUpComments();
     await runConcurrently(10, () => postComment(member, area.id));
     const response = await postComment(member, area.id);
