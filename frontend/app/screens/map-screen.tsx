@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AdSlot } from '@/components/ads/ad-slot';
 import { SearchMap } from '@/components/map/search-map';
 import { OfflineBanner } from '@/components/offline/offline-banner';
@@ -42,7 +42,9 @@ export function MapScreen(): ReactElement {
             </View>
           </>
         ) : (
-          <PlacePrompt />
+          <ScrollView>
+            <PlacePrompt />
+          </ScrollView>
         )}
       </View>
       <AdSlot />

@@ -1,5 +1,6 @@
 import type { Area } from '@ferngate/domain/schemas/area';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -20,7 +21,9 @@ export function AreaLoader({ areaId, title, children }: AreaLoaderProps): ReactN
     <Screen>
       <ScreenHeader title={title} backIcon="close" />
       {error ? (
-        <ErrorState error={error} onRetry={refetch} />
+        <ScrollView>
+          <ErrorState error={error} onRetry={refetch} />
+        </ScrollView>
       ) : (
         <Skeleton className="mx-4 h-96 rounded-2xl" />
       )}

@@ -1,6 +1,7 @@
 import { parseCoordinatePlace } from '@ferngate/domain/places';
 import type { LatLon } from '@ferngate/domain/schemas/common';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
@@ -15,6 +16,7 @@ interface CoordinatesSheetProps {
 
 /** Places a point without a tap on the map, for a screen reader or for exact coordinates. */
 export function CoordinatesSheet({ visible, onPick, onClose }: CoordinatesSheetProps): ReactNode {
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -31,10 +33,11 @@ export function CoordinatesSheet({ visible, onPick, onClose }: CoordinatesSheetP
     <Sheet
       visible={visible}
       title="Enter coordinates"
+      onShow={() => inputRef.current?.focus()}
       onClose={onClose}
       footer={<Button label="Place on the map" onPress={submitCoordinates} />}>
       <TextField
-        autoFocus
+        ref={inputRef}
         label="Coordinates"
         hint={FORMAT_HINT}
         error={isInvalid ? `Couldn’t read that. ${FORMAT_HINT}` : undefined}
