@@ -105,3 +105,14 @@ test('Undo restores a removed favourite with its note and position', async ({
     { note: 'Note on Birch Wood' },
   ]);
 });
+
+test('the note sheet focuses its field and returns the focus', async ({ page, openFavourites }) => {
+  await openFavourites(['Alder Wood']);
+  const noteButton = page.getByRole('button', { name: 'Note on Alder Wood' });
+
+  await noteButton.press('Enter');
+  await expect(page.getByLabel('Your note')).toBeFocused();
+  await page.keyboard.press('Escape');
+
+  await expect(noteButton).toBeFocused();
+});

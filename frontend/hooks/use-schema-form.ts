@@ -57,7 +57,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   }
 
   function submit(): void {
-    // The keyboard's return key stays active while the submit button is disabled.
+    // The keyboard's return key stays active while the submit button is loading.
     if (isSubmitting) return;
     void handleSubmit((values) => onSubmit(values).catch(showSubmitError))();
   }

@@ -8,7 +8,6 @@ interface CountedTextFieldProps<Values extends FieldValues, Output> {
   name: FieldPathByValue<Values, string | undefined>;
   label: string;
   placeholder?: string;
-  autoFocus?: boolean;
   limit: number;
 }
 

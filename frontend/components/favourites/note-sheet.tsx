@@ -45,6 +45,7 @@ export function NoteSheet({ favourite, visible, onClose }: NoteSheetProps): Reac
     <Sheet
       visible={visible}
       title="Note"
+      onShow={() => form.setFocus('note')}
       onClose={requestClose}
       footer={<SubmitButton form={form} label="Save note" />}>
       <Text variant="muted">{favourite.area?.name}</Text>
@@ -54,7 +55,6 @@ export function NoteSheet({ favourite, visible, onClose }: NoteSheetProps): Reac
         label="Your note"
         placeholder="Only you can see it"
         limit={TEXT_LIMITS.favouriteNote.max}
-        autoFocus
       />
       {mergedNotes.length > 0 && (
         <View>

@@ -32,7 +32,7 @@ export interface ButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
   variant?: keyof typeof LABEL_COLOURS;
   icon?: IconName;
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner and ignores presses. Unlike `disabled`, it keeps the keyboard focus. */
   loading?: boolean;
 }
 
@@ -43,6 +43,7 @@ export function Button({
   loading = false,
   disabled = false,
   className,
+  onPress,
   ...props
 }: ButtonProps): ReactNode {
   const palette = usePalette();
@@ -53,7 +54,8 @@ export function Button({
       role="button"
       aria-label={label}
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled}
+      onPress={loading ? undefined : onPress}
       className={mergeClasses(getButtonClasses({ variant, disabled }), className)}
       {...props}>
       {loading && <ActivityIndicator aria-hidden color={palette[colour]} />}

@@ -25,6 +25,8 @@ export interface SheetModalProps {
   title: string;
   /** Called for the close button, the backdrop, a downward drag and Android's back button. */
   onClose: () => void;
+  /** Focus a field here. `autoFocus` runs before the modal records where to return the focus. */
+  onShow?: () => void;
   /** Called once the sheet has left the screen. */
   onHidden?: () => void;
   /** Stays in view below the scrolling body, and above the keyboard. */
@@ -45,6 +47,7 @@ const Freeze = memo(
 export function SheetModal({
   title,
   onClose,
+  onShow,
   onHidden,
   footer,
   children,
@@ -91,6 +94,7 @@ export function SheetModal({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}>
       {/* On Android a modal is a separate window, which needs a gesture root of its own. */}
       <GestureHandlerRootView style={[styles.root, isClosing && styles.inert]}>
@@ -111,7 +115,7 @@ export function SheetModal({
             <Freeze isFrozen={isClosing}>
               <View
                 onAccessibilityEscape={onClose}
-                className="shrink rounded-t-3xl bg-background"
+                className="shrink rounded-t-3xl border border-b-0 border-border bg-background"
                 style={{ paddingBottom: insets.bottom }}>
                 <GestureDetector gesture={dragGesture}>
                   <View collapsable={false} className="pl-4 pr-2 pt-2">
