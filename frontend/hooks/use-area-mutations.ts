@@ -2,7 +2,6 @@ import { ApiError } from '@ferngate/domain/errors';
 import type { Area } from '@ferngate/domain/schemas/area';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { askToConfirm } from '@/components/ui/confirm';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { showToast } from '@/components/ui/toast';
@@ -44,37 +43,32 @@ export function useDeleteArea(): (area: Area) => void {
   const { api } = useDependencies();
   const navigation = useNavigation();
 
-  async function deleteArea(area: Area): Promise<boolean | undefined> {
+  async function deleteArea(area: Area): Promise<void> {
     const isConfirmed = await askToConfirm({
-      title: `Delete ${area.name}?`,
+      title: 'Delete this area?',
       message:
         'Its entrances, ratings and your comments go with it, and it leaves everyone’s favourites. This can’t be undone.',
       confirmLabel: 'Delete area',
       destructive: true,
     });
-    if (!isConfirmed) return false;
+    if (!isConfirmed) return;
 
-    return runAsMember(async () => {
+    await runAsMember(async () => {
       await api.deleteArea(area.id);
       removeDraft(area.id);
-      await forgetArea(area.id);
+      if (navigation.isFocused()) navigation.goBack();
       showToast({ message: 'Area deleted' });
-      return true;
+      await forgetArea(area.id);
     });
   }
 
-  const { mutate, data: isDeleted } = useMutation({
+  const { mutate } = useMutation({
     mutationFn: deleteArea,
     onError: (error, area) => {
       showErrorToast(error);
       if (hasStatus(error, 404)) void refreshArea(area.id);
     },
   });
-
-  // An effect, so that the list behind has dropped the area's row before it comes into view.
-  useEffect(() => {
-    if (isDeleted && navigation.isFocused()) navigation.goBack();
-  }, [isDeleted, navigation]);
 
   return mutate;
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { OfflineBanner } from '@/components/offline/offline-banner';
@@ -6,6 +5,7 @@ import { OutboxNotice } from '@/components/offline/outbox-notice';
 import { UnsentChangeCard } from '@/components/offline/unsent-change-card';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { RecyclingList } from '@/components/ui/recycling-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useUnsentChanges } from '@/hooks/use-outbox';
@@ -22,7 +22,7 @@ export function UnsentChangesScreen(): ReactNode {
       banner={<OfflineBanner />}
       footer={needsSignIn && <Button label="Sign in to send" onPress={requireMember} />}>
       <ScreenHeader title="Unsent changes" />
-      <FlashList
+      <RecyclingList
         data={entries}
         keyExtractor={getEntryKey}
         renderItem={({ item }) => (
@@ -30,7 +30,6 @@ export function UnsentChangesScreen(): ReactNode {
             <UnsentChangeCard entry={item} />
           </View>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<OutboxNotice />}
         ListEmptyComponent={
           <EmptyState

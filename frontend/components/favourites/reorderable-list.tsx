@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import type { DragCallbacks } from '@/components/favourites/drag-handle';
+import { RecyclingList } from '@/components/ui/recycling-list';
 import { useDragReorder, type Drag } from '@/hooks/use-drag-reorder';
 import { getShiftDirection } from '@/lib/drag-geometry';
 
@@ -36,11 +37,10 @@ export function ReorderableList<Item>({
 
   return (
     <View className="flex-1 overflow-hidden">
-      <FlashList
+      <RecyclingList
         {...props}
         ref={listRef}
         data={drag?.items ?? items}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <Animated.View
             style={{

@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ErrorState } from './error-state';
+import { RecyclingList } from './recycling-list';
 import { ListSkeleton } from './skeleton';
 
 export interface ListSource<Item> {
@@ -52,7 +53,7 @@ export function InfiniteList<Item>({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={items}
       renderItem={(info) => <View className="px-4 pb-3">{renderItem?.(info)}</View>}
@@ -62,7 +63,6 @@ export function InfiniteList<Item>({
         if (hasNextPage && !isFetchingNextPage && !error) fetchNextPage();
       }}
       onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...props}
