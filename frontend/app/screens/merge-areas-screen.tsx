@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import type { RootScreenProps } from '@/app/navigation-types';
 import { MemberScreen } from '@/components/account/member-screen';
 import { MergeCandidateList } from '@/components/moderation/merge-candidate-list';
@@ -6,7 +7,6 @@ import { MergePreview, type MergeChoice } from '@/components/moderation/merge-pr
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
 import { useArea } from '@/hooks/use-area';
 
 export function MergeAreasScreen({ route }: RootScreenProps<'MergeAreas'>): ReactNode {
@@ -35,8 +35,8 @@ export function MergeAreasScreen({ route }: RootScreenProps<'MergeAreas'>): Reac
 
   if (choice) return <MergePreview {...choice} onBack={() => setChoice(null)} />;
   return (
-    <MemberScreen title="Merge areas" trailing={<Text variant="muted">1 of 2</Text>}>
-      {renderCandidates()}
+    <MemberScreen title="Merge areas" caption="1 of 2">
+      <ScrollView>{renderCandidates()}</ScrollView>
     </MemberScreen>
   );
 }

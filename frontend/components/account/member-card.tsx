@@ -7,14 +7,16 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useContactEmail } from '@/hooks/use-account';
+import { useLargeText } from '@/hooks/use-large-text';
 import { Avatar } from './avatar';
 
 export function MemberCard({ user }: { user: User }): ReactNode {
   const contactEmail = useContactEmail();
+  const isTextLarge = useLargeText();
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Avatar name={user.displayName} size={60} />
+        {!isTextLarge && <Avatar name={user.displayName} size={60} />}
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{user.displayName}</Text>
           <Text variant="muted">{user.email}</Text>

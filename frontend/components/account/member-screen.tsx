@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/screen-header';
@@ -18,7 +19,9 @@ export function MemberScreen({ children, ...headerProps }: MemberScreenProps): R
       {isSignedIn ? (
         children
       ) : (
-        <SignInPrompt title="You’re signed out" message="Sign in again to see this." />
+        <ScrollView>
+          <SignInPrompt title="You’re signed out" message="Sign in again to see this." />
+        </ScrollView>
       )}
     </Screen>
   );

@@ -7,5 +7,8 @@ import type { EntranceFields } from '@ferngate/domain/schemas/entrance';
 /** `Gate · 650 m`, or the kind alone when there is no `centre` to measure from. */
 export function describeEntrance(entrance: EntranceFields, centre: LatLon | null): string {
   const kind = ENTRANCE_KIND_LABELS[entrance.kind].text;
-  return centre ? `${kind} · ${formatDistance(measureDistanceM(centre, entrance))}` : kind;
+  if (!centre) return kind;
+  // A no-break space keeps the unit on its number's line.
+  const distance = formatDistance(measureDistanceM(centre, entrance)).replace(' ', '\u00A0');
+  return `${kind} · ${distance}`;
 }

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/hooks/use-large-text';
 import type { ShownComment } from '@/services/outbox/apply-changes';
 import { useSessionStore } from '@/store/session-store';
 import { HiddenBadge, PendingBadge } from './status-badges';
@@ -25,9 +26,10 @@ export function CommentCard({
   onOpenMenu,
 }: CommentCardProps): ReactNode {
   const isSuspended = useSessionStore((state) => state.user?.suspended ?? false);
+  const isTextLarge = useLargeText();
   const heading = (
     <>
-      {leading}
+      {!isTextLarge && leading}
       <View className="flex-1">
         <Text variant="label">{title}</Text>
         <Text variant="caption">

@@ -9,6 +9,8 @@ import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { MenuItem } from '@/components/ui/menu-sheet';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/hooks/use-large-text';
+import { mergeClasses } from '@/lib/merge-classes';
 import { removeFavourite } from '@/services/favourite-actions';
 import type { ShownFavourite } from '@/services/outbox/apply-changes';
 
@@ -29,9 +31,10 @@ function Notes({ favourite }: { favourite: ShownFavourite }): ReactNode {
 }
 
 function UnavailableRow({ favourite }: { favourite: ShownFavourite }): ReactNode {
+  const isTextLarge = useLargeText();
   return (
     <Card className="flex-row items-center gap-3">
-      <IconTile icon="eye-off-outline" colour="muted-foreground" />
+      {!isTextLarge && <IconTile icon="eye-off-outline" colour="muted-foreground" />}
       <View className="flex-1">
         <Text variant="muted">No longer available</Text>
         <Notes favourite={favourite} />
@@ -53,6 +56,7 @@ export function FavouriteRow({
   onEditNote,
 }: FavouriteRowProps): ReactNode {
   const navigation = useNavigation();
+  const isTextLarge = useLargeText();
   const { area, areaId, note, mergedNotes, isPending } = favourite;
   if (!area) return <UnavailableRow favourite={favourite} />;
 
@@ -69,11 +73,16 @@ export function FavouriteRow({
             actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
           }
           onPress={() => navigation.navigate('AreaDetail', { areaId })}>
-          <View className="mb-[-28px]">
-            <AreaTile area={area} />
-          </View>
+          {!isTextLarge && (
+            <View className="mb-[-28px]">
+              <AreaTile area={area} />
+            </View>
+          )}
           <View className="flex-1">
-            <Text variant="strong" numberOfLines={2} testID="favourite-name">
+            <Text
+              variant="strong"
+              numberOfLines={isTextLarge ? undefined : 2}
+              testID="favourite-name">
               {area.name}
             </Text>
             <RatingLine area={area} />
@@ -83,7 +92,10 @@ export function FavouriteRow({
           role="button"
           aria-label={hasNotes ? undefined : `Add a note to ${area.name}`}
           accessibilityHint={hasNotes ? 'Edits your note' : undefined}
-          className="ml-[92px] mt-[-4px] min-h-[44px] gap-1 pb-[14px] pt-[6px] active:opacity-60"
+          className={mergeClasses(
+            'mt-[-4px] min-h-[44px] gap-1 pb-[14px] pt-[6px] active:opacity-60',
+            isTextLarge ? 'ml-[12px]' : 'ml-[92px]'
+          )}
           onPress={onEditNote}>
           {hasNotes ? <Notes favourite={favourite} /> : <Text variant="muted">Add a note</Text>}
         </Pressable>

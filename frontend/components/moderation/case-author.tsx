@@ -29,8 +29,8 @@ export function CaseAuthor({
 
   if (isOwnContent) return <Text variant="muted">By you</Text>;
   return (
-    <View className="-my-1 flex-row items-center gap-3">
-      <Text variant="muted" className="flex-1">
+    <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="muted" className="shrink">
         By {displayName}
         {suspended && ' (suspended)'}
       </Text>

@@ -2,7 +2,7 @@ import { formatDistance } from '@ferngate/domain/format';
 import type { Area } from '@ferngate/domain/schemas/area';
 import type { MergeCandidate } from '@ferngate/domain/schemas/moderation';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { AreaRow } from '@/components/area/area-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
@@ -34,7 +34,7 @@ export function MergeCandidateList({ area, onSelect }: MergeCandidateListProps):
   }
 
   return (
-    <ScrollView contentContainerClassName="gap-3 px-4 pb-6 pt-2">
+    <View className="gap-3 px-4 pb-6 pt-2">
       <Text className="text-muted-foreground">
         Which of these is the same place as <Text variant="strong">{area.name}</Text>?
       </Text>
@@ -46,6 +46,6 @@ export function MergeCandidateList({ area, onSelect }: MergeCandidateListProps):
           onPress={() => onSelect(candidate.area)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }

@@ -62,7 +62,7 @@ export function MergePreview({ reportedArea, candidate, onBack }: MergePreviewPr
     <FormScreen
       title="Merge areas"
       onBack={onBack}
-      trailing={<Text variant="muted">2 of 2</Text>}
+      caption="2 of 2"
       footer={
         <>
           {merge.isError && <ErrorText message={getErrorMessage(merge.error)} />}

@@ -23,7 +23,7 @@ export function OutboxNotice({ onPress }: { onPress?: () => void }): ReactNode {
   if (entries.length === 0 || isBeingSent) return null;
 
   const line = (
-    <View className="min-h-11 flex-row items-center gap-1.5 px-4">
+    <View className="min-h-11 flex-row items-center gap-1.5 px-4 py-2">
       <Icon
         name={hasRefusal ? 'alert-circle-outline' : 'clock-outline'}
         size={16}

@@ -97,7 +97,7 @@ export function ReviewSheet({ area, mode, onClose }: ReviewSheetProps): ReactNod
         control={form.control}
         name="text"
         label={isRating ? 'Your comment (optional)' : 'Your comment'}
-        placeholder={`What should others know about ${area.name}?`}
+        placeholder="What should others know?"
         limit={TEXT_LIMITS.comment.max}
       />
       {isRating && savedStars !== null && (

@@ -29,7 +29,7 @@ export function SearchHeader({ onOpenFilters }: { onOpenFilters: () => void }): 
       <View className="px-4 pb-2">
         <Text variant="title">Find nature</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <View className="max-w-full flex-row items-center gap-1.5">
+          <View className="min-w-[60%] flex-1 flex-row items-center gap-1.5 py-1">
             <Icon name={placeName ? 'map-marker' : 'crosshairs-gps'} size={18} colour="primary" />
             <Text className="shrink text-sm">
               Within {radiusKm} km of <Text variant="label">{placeName ?? 'you'}</Text>

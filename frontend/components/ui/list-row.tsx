@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLargeText } from '@/hooks/use-large-text';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
@@ -9,6 +10,7 @@ const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 py-1.5';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** `icon` and `leading` are decorative, and are omitted when the device's text is large. */
   icon?: IconName;
   leading?: ReactNode;
   /** Part of the row's press target, so with `onPress` it must not be a control itself. */
@@ -28,10 +30,13 @@ export function ListRow({
   destructive = false,
   'aria-label': accessibleName,
 }: ListRowProps): ReactNode {
+  const isTextLarge = useLargeText();
   const content = (
     <>
-      {leading}
-      {icon && <IconTile icon={icon} colour={destructive ? 'destructive' : 'primary'} />}
+      {!isTextLarge && leading}
+      {!isTextLarge && icon && (
+        <IconTile icon={icon} colour={destructive ? 'destructive' : 'primary'} />
+      )}
       <View className="flex-1">
         <Text variant="label" className={destructive ? 'text-destructive' : undefined}>
           {title}

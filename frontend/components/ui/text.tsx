@@ -6,7 +6,8 @@ import { mergeClasses } from '@/lib/merge-classes';
 /** A title grows less than body text, as the platforms' own do, so that its words still fit. */
 const MAX_TITLE_SCALE = 1.4;
 
-const getTextClasses = cva('', {
+// Without `min-w-0`, a browser widens a row to its longest word, which a phone would break.
+const getTextClasses = cva('web:min-w-0', {
   variants: {
     variant: {
       title: 'font-heading text-[1.75rem] leading-9 text-foreground',
