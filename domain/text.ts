@@ -3,11 +3,15 @@ import anyAscii from 'any-ascii';
 const APOSTROPHE_PATTERN = /['`´‘’ʻʼ′\u00AD]/g;
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}\p{M}]+/u;
 const LATIN_WORD_PATTERN = /^[\p{Script=Latin}\p{M}]+$/u;
+const HAN_CHARACTERS_PATTERN = /\p{Script=Han}/gu;
+const SINGLE_HAN_CHARACTER_PATTERN = /^\p{Script=Han}$/u;
 const FOLDED_WORD_PATTERN = /^[a-z0-9]*$/;
 const SAINT_SPELLINGS = ['saint', 'sankt', 'st'];
 
 const MAX_PREFIX_ONLY_LENGTH = 2;
-const TYPO_TERM_LENGTH = { min: 4, max: 30 };
+const TYPO_TERM_LENGTH = { min: 2, max: 30 };
+// Two letters alone are one typo away from too many names.
+const MIN_TYPO_QUERY_LENGTH = 3;
 // A short term with a typo is part of too many unrelated names, so it must be a whole word.
 const MAX_WHOLE_WORD_TYPO_LENGTH = 6;
 
@@ -15,10 +19,11 @@ const MAX_WHOLE_WORD_TYPO_LENGTH = 6;
 export const WILDCARD = '_';
 
 export interface SearchTerm {
-  /** Holds only a-z and 0-9, so it is safe inside a LIKE pattern or a regular expression. */
+  /** Holds only a-z, 0-9, < and >, so it is safe inside a LIKE pattern or a regular expression. */
   text: string;
   /** True for one or two Latin letters, which match only the start of a word. */
   isPrefixOnly: boolean;
+  allowsTypo: boolean;
 }
 
 /** In both columns every word has a space on either side. */
@@ -56,11 +61,18 @@ export function foldText(text: string): string {
     .join(' ');
 }
 
+/** The brackets keep the syllable of 湖, hu, from matching inside that of 黄, huang. */
+function toDelimitedSyllable(hanCharacter: string): string {
+  return `<${foldWord(hanCharacter)}>`;
+}
+
 /** Stores every spelling of Saint, so that a partly typed one matches too. */
 function listIndexedWords(text: string): string[] {
-  return foldWords(text).flatMap((word) =>
+  const words = foldWords(text).flatMap((word) =>
     SAINT_SPELLINGS.includes(word) ? SAINT_SPELLINGS : word
   );
+  const hanCharacters = text.normalize('NFKC').match(HAN_CHARACTERS_PATTERN) ?? [];
+  return [...words, ...hanCharacters.map(toDelimitedSyllable)];
 }
 
 export function buildSearchColumns(area: {
@@ -78,10 +90,18 @@ export function buildSearchColumns(area: {
 
 /** Returns no terms for an empty query, and null for punctuation alone, which matches nothing. */
 export function parseSearchTerms(query: string): SearchTerm[] | null {
+  const queryLength = foldWords(query).join('').length;
   const terms = [...new Set(splitWords(query))].flatMap((word) => {
+    if (SINGLE_HAN_CHARACTER_PATTERN.test(word)) {
+      return { text: toDelimitedSyllable(word), isPrefixOnly: false, allowsTypo: false };
+    }
     const text = foldWord(word);
     const isPrefixOnly = text.length <= MAX_PREFIX_ONLY_LENGTH && LATIN_WORD_PATTERN.test(word);
-    return text ? { text, isPrefixOnly } : [];
+    const allowsTypo =
+      queryLength >= MIN_TYPO_QUERY_LENGTH &&
+      text.length >= TYPO_TERM_LENGTH.min &&
+      text.length <= TYPO_TERM_LENGTH.max;
+    return text ? { text, isPrefixOnly, allowsTypo } : [];
   });
   return terms.length === 0 && query.trim() !== '' ? null : terms;
 }
@@ -106,10 +126,10 @@ export function listTypoVariants(word: string): string[] {
 
 /**
  * Returns what `searchName` must contain, give or take a typo: the term, between spaces if it must
- * be a whole word. Returns null for a term whose length allows no typo.
+ * be a whole word. Returns null for a term that allows no typo.
  */
-export function getTypoTarget({ text }: SearchTerm): string | null {
-  if (text.length < TYPO_TERM_LENGTH.min || text.length > TYPO_TERM_LENGTH.max) return null;
+export function getTypoTarget({ text, allowsTypo }: SearchTerm): string | null {
+  if (!allowsTypo) return null;
   return text.length > MAX_WHOLE_WORD_TYPO_LENGTH ? text : ` ${text} `;
 }
 

@@ -7,7 +7,7 @@ import {
   foldText,
   parseSearchTerms,
 } from '../text';
-import { MATCHING_NAMES, SYNTAX_QUERIES } from './text-cases';
+import { MATCHING_NAMES, SHORT_TYPO_NAMES, SYNTAX_QUERIES } from './text-cases';
 
 function matchExactly(query: string, name: string, description = '') {
   const terms = parseSearchTerms(query);
@@ -47,6 +47,10 @@ test('two Latin letters match only the start of a word', () => {
   expect(matchExactly('ak', 'Blue Lake')).toBe(false);
 });
 
+test.each(['黄山', '水库', 'Church Hill'])('one Han character does not match inside %s', (name) => {
+  expect(matchExactly('湖', name)).toBe(false);
+});
+
 test('every term must match', () => {
   expect(matchExactly('blue pond', 'Blue Lake')).toBe(false);
 });
@@ -66,11 +70,18 @@ test.each(['rugeller', 'rugggeller', 'ruggaller', 'rugegller', 'ruggeller reit',
 test.each([
   ['two typos in a word', 'rugaler'],
   ['a typo in each of two words', 'rugeller reit'],
-  ['a typo in three letters', 'ret'],
   ['a typo in a short part of a word', 'gelx'],
   ['a typo in a word of the description', 'boardwlak'],
 ])('%s does not match', (_, query) => {
   expect(matchWithTypo(query, 'Ruggeller Riet', 'A long boardwalk.')).toBe(false);
+});
+
+test.each(SHORT_TYPO_NAMES)('%s is one typo away from %s', (query, name) => {
+  expect(matchWithTypo(query, name)).toBe(true);
+});
+
+test('a query of two letters allows no typo', () => {
+  expect(matchWithTypo('ak', 'Oak')).toBe(false);
 });
 
 test('foldText spells St and Sankt as saint', () => {

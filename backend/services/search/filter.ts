@@ -1,12 +1,7 @@
 import { AREA_TYPES } from '@ferngate/domain/schemas/area';
 import type { Bbox } from '@ferngate/domain/schemas/geometry';
 import type { AreaFilter } from '@ferngate/domain/schemas/search';
-import {
-  getTypoTarget,
-  listTermCorrections,
-  parseSearchTerms,
-  type SearchTerm,
-} from '@ferngate/domain/text';
+import { listTermCorrections, parseSearchTerms, type SearchTerm } from '@ferngate/domain/text';
 import { sql, type SQL } from 'drizzle-orm';
 import { SEARCH_TOKENS } from '../../db/schema/area-index';
 import { listRequiredFlags, toFlagMask } from './flags';
@@ -62,7 +57,7 @@ export function listFilterPasses(filter: AreaFilter): FilterPass[] {
   const terms = parseSearchTerms(filter.query);
   if (!terms) return [];
   const textModes: TextMode[] = [terms.length === 0 ? 'none' : 'exact'];
-  if (terms.some((term) => getTypoTarget(term) !== null)) textModes.push('typo');
+  if (terms.some((term) => term.allowsTypo)) textModes.push('typo');
   return textModes.map((textMode) => ({
     filter,
     terms,

@@ -38,7 +38,7 @@ function buildNameSubstringQuery(text: string): string {
 function buildTermQuery({ text, isPrefixOnly }: SearchTerm): string {
   const hasOwnToken =
     text.length === WORD_PREFIX_LENGTH.short || text.length >= WORD_PREFIX_LENGTH.long;
-  const wordQuery = hasOwnToken ? `w${text.slice(0, WORD_PREFIX_LENGTH.long)}` : `w${text}:*`;
+  const wordQuery = hasOwnToken ? `'w${text.slice(0, WORD_PREFIX_LENGTH.long)}'` : `'w${text}':*`;
   return isPrefixOnly ? wordQuery : requireAny([wordQuery, buildNameSubstringQuery(text)]);
 }
 

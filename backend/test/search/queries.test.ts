@@ -1,8 +1,8 @@
-import { MATCHING_NAMES, SYNTAX_QUERIES } from '@ferngate/domain/test/text-cases';
+import { MATCHING_NAMES, SHORT_TYPO_NAMES, SYNTAX_QUERIES } from '@ferngate/domain/test/text-cases';
 import { afterAll, expect, test } from 'vitest';
 import { consumeRateLimit } from '../../services/rate-limits';
 import { runConcurrently } from '../support/actions';
-import { insertArea } from '../support/fixtures';
+import { createSquare, insertArea } from '../support/fixtures';
 import { startTestServer } from '../support/server';
 import { insertGridAreas } from './support/grid-areas';
 
@@ -10,7 +10,8 @@ const server = await startTestServer();
 const { visitor, db } = server;
 afterAll(() => server.close());
 
-await Promise.all(MATCHING_NAMES.map(([, name]) => insertArea(db, { name })));
+const NAME_CASES = [...MATCHING_NAMES, ...SHORT_TYPO_NAMES];
+await Promise.all(NAME_CASES.map(([, name]) => insertArea(db, { name })));
 
 function getAreas(parameters: Record<string, string>) {
   return visitor.get(`/areas?${new URLSearchParams({ centre: '47.14,9.52', ...parameters })}`);
@@ -21,8 +22,12 @@ async function findNames(parameters: Record<string, string>) {
   return (body.items ?? body.areas).map(({ name }: { name: string }) => name);
 }
 
-test.each(MATCHING_NAMES)('%s finds %s', async (query, name) => {
+test.each(NAME_CASES)('%s finds %s', async (query, name) => {
   expect(await findNames({ query })).toContain(name);
+});
+
+test('one Han character matches only its own syllable', async () => {
+  expect(await findNames({ query: '湖' })).toEqual(['杭州西湖']);
 });
 
 test.each(SYNTAX_QUERIES)('%s is text, in a search and in a viewport', async (query) => {
@@ -78,6 +83,44 @@ test.each([
     expect(pages.map(({ body }) => body.nextPage)).toEqual([2, 3, null]);
   }
 );
+
+test('areas that enclose the centre rank by their distant entrances', async () => {
+  const centre = { lat: -10, lon: 40 };
+  await runConcurrently(30, () =>
+    insertArea(db, {
+      geometry: createSquare(centre, 20_000),
+      entrances: [{ lat: -10.09, lon: 40 }],
+    })
+  );
+  await insertGridAreas(db, { origin: { lat: -9.95, lon: 40 }, count: 20, stepDegrees: 0.001 });
+  expect(await findNames({ centre: '-10,40' })).toEqual(Array(20).fill('Grid Park'));
+});
+
+test('equal averages rank by count, also above 1,000 ratings', async () => {
+  const counts = Array.from({ length: 30 }, (_, index) => 1025 - index);
+  for (const count of counts) {
+    await insertArea(db, {
+      centre: { lat: -40, lon: count / 1000 },
+      ratingHistogram: [0, 0, 0, count, 0],
+    });
+  }
+  const pages = await runConcurrently(2, (index) =>
+    getAreas({ centre: '-40,0.9', sort: 'rating', page: String(index + 1) })
+  );
+  expect(pages.flatMap(({ body }) => body.items).map((card) => card.ratingCount)).toEqual(counts);
+});
+
+test('a query with a typo pages through its matches', async () => {
+  await insertGridAreas(db, { origin: { lat: -50, lon: 20 }, count: 25, stepDegrees: 0.002 });
+  expect(await findNames({ centre: '-50,20', query: 'gird', page: '2' })).toHaveLength(5);
+});
+
+test('a page past the exact matches does not fall back to typos', async () => {
+  const origin = { lat: -55, lon: 20 };
+  await insertGridAreas(db, { origin, count: 25, stepDegrees: 0.002 });
+  await insertArea(db, { name: 'Gird Hill', centre: origin });
+  expect(await findNames({ centre: '-55,20', query: 'gird', page: '2' })).toEqual([]);
+});
 
 test('page 50 is the last, however many areas match', async () => {
   await insertGridAreas(db, { origin: { lat: -30, lon: 20 }, count: 1010, stepDegrees: 0.002 });

@@ -14,12 +14,13 @@ import { selectAreasById } from '../../../services/area-detail';
 import { refreshAreaIndex } from '../../../services/area-index';
 import { createSquare } from '../../support/fixtures';
 
-/** A dense region, then the origin, the 180th meridian and the North Pole. */
+/** A dense region, then the origin, the 180th meridian and the poles. */
 export const REGIONS = [
   { centre: { lat: 47.14, lon: 9.52 }, areaCount: 1100 },
   { centre: { lat: 0, lon: 0 }, areaCount: 60 },
   { centre: { lat: 66, lon: 180 }, areaCount: 400 },
   { centre: { lat: 89.7, lon: 20 }, areaCount: 60 },
+  { centre: { lat: -89.7, lon: -170 }, areaCount: 60 },
 ];
 
 export const NAME_WORDS =
@@ -76,7 +77,7 @@ export async function insertDataset(db: Database, seed: number) {
   const rows = REGIONS.flatMap(({ centre, areaCount }) =>
     Array.from({ length: areaCount }, () => generateArea(random, centre))
   ).filter(({ geometry }) =>
-    geometry.coordinates.flat().every(([lon, lat]) => Math.abs(lon) < 180 && lat < 89.8)
+    geometry.coordinates.flat().every(([lon, lat]) => Math.abs(lon) < 180 && Math.abs(lat) < 89.8)
   );
   const ids = rows.map(({ id }) => id);
 

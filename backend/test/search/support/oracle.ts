@@ -49,9 +49,9 @@ function matchesWord(area: Area, word: string) {
   );
 }
 
-/** From four letters a typo is forgiven in a whole word, and from seven in any part of a name. */
+/** From two letters a typo is forgiven in a whole word, and from seven in any part of a name. */
 function matchesWordWithTypo(area: Area, word: string) {
-  if (word.length < 4) return false;
+  if (word.length < 2) return false;
   return [area.name, ...area.alternateNames].some((name) => {
     const text = ` ${name.toLowerCase().replace(/\b(st|saint|sankt)\b/g, 'saint sankt st')} `;
     return [...text].some((_, start) =>
@@ -64,13 +64,20 @@ function matchesWordWithTypo(area: Area, word: string) {
   });
 }
 
+/** Recomputes what the product stores as `ratingCount` and `ratingAvg`. */
+function summariseRatings({ ratingHistogram }: Area) {
+  const count = ratingHistogram.reduce((sum, barCount) => sum + barCount, 0);
+  const starSum = ratingHistogram.reduce((sum, barCount, index) => sum + barCount * (index + 1), 0);
+  return { count, average: count > 0 ? starSum / count : 0 };
+}
+
 function applyFilter(areas: Area[], filter: AreaFilter) {
   const candidates = areas.filter((area) => {
     const kinds = area.entrances.map(({ kind }) => kind);
     return (
       area.status === 'active' &&
       (filter.types.length === 0 || filter.types.includes(area.type)) &&
-      (filter.minRating === 0 || (area.ratingCount > 0 && area.ratingAvg >= filter.minRating)) &&
+      summariseRatings(area).average >= filter.minRating &&
       (!filter.parkingOnly || kinds.includes('parking')) &&
       (!filter.transitOnly || kinds.includes('transit')) &&
       filter.facts.every((fact) => area.facts.includes(fact))
@@ -78,7 +85,7 @@ function applyFilter(areas: Area[], filter: AreaFilter) {
   });
   const words = [...new Set(splitWords(filter.query))];
   const exactMatches = candidates.filter((area) => words.every((word) => matchesWord(area, word)));
-  if (exactMatches.length > 0) return exactMatches;
+  if (exactMatches.length > 0 || splitWords(filter.query).join('').length < 3) return exactMatches;
 
   return candidates.filter((area) => {
     const unmatchedWords = words.filter((word) => !matchesWord(area, word));
@@ -95,15 +102,20 @@ export function searchByBruteForce(areas: Area[], query: SearchQuery) {
       area.entrances.length > 0 ? area.entrances : [{ ...area.centroid, id: undefined }];
     const distances = targets.map((target) => measureArcM(query.centre, target));
     const distanceM = Math.min(...distances);
-    return { area, distanceM, entranceId: targets[distances.indexOf(distanceM)]?.id };
+    return {
+      area,
+      ...summariseRatings(area),
+      distanceM,
+      entranceId: targets[distances.indexOf(distanceM)]?.id,
+    };
   }
   const nearbyAreas = areas.filter((area) => toResult(area).distanceM <= query.radiusKm * 1000);
   return applyFilter(nearbyAreas, query)
     .map(toResult)
     .sort((a, b) => {
-      const ratingOrder =
-        b.area.ratingAvg - a.area.ratingAvg || b.area.ratingCount - a.area.ratingCount;
-      return (query.sort === 'rating' && ratingOrder) || a.distanceM - b.distanceM;
+      const ratingOrder = b.average - a.average || b.count - a.count;
+      const distanceOrder = a.distanceM - b.distanceM || (a.area.id < b.area.id ? -1 : 1);
+      return (query.sort === 'rating' && ratingOrder) || distanceOrder;
     });
 }
 
