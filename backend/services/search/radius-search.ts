@@ -11,12 +11,19 @@ import {
   listFilterPasses,
   type FilterPass,
 } from './filter';
-import { createScanStatement, createTokenStatement, type ItemFormat } from './radius-statements';
+import {
+  createScanStatement,
+  createTokenStatement,
+  createUnfilteredStatement,
+  type ItemFormat,
+} from './radius-statements';
 import { runStatement, type RequestColumns } from './statement';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 // With fewer matches than one in this many areas, the token index is faster than a scan.
 const SCANNED_ROWS_PER_MATCH: Record<SortOrder, number> = { distance: 8, rating: 30 };
+// Few of the nearest areas match a term of this length, so a scan for it is usually wasted.
+const MIN_SELECTIVE_TERM_LENGTH = 4;
 // About the size of the smallest cell in the token index.
 const FIRST_TOKEN_RADIUS_M = 16_000;
 
@@ -54,7 +61,7 @@ function encloseSearchCircle({ centre: { lat, lon }, radiusM }: RadiusRequest): 
 }
 
 function buildRequestColumns(request: RadiusRequest): RequestColumns {
-  const { centre, rowLimit } = request;
+  const { centre } = request;
   const bbox = encloseSearchCircle(request);
   const [west, south, east, north] = bbox;
   const crossesAntimeridian = west < -180 || east > 180;
@@ -67,9 +74,7 @@ function buildRequestColumns(request: RadiusRequest): RequestColumns {
     box: ['box', formatBox(crossesAntimeridian ? [-180, south, 180, north] : bbox)],
     row_offset: ['bigint', request.offset],
     page_size: ['bigint', request.size],
-    row_limit: ['bigint', rowLimit],
-    scan_limit: ['bigint', rowLimit * SCANNED_ROWS_PER_MATCH[request.sort]],
-    ...buildFilterColumns(request),
+    row_limit: ['bigint', request.rowLimit],
   };
 }
 
@@ -81,9 +86,24 @@ function parseResult(text: string): RadiusResult {
   };
 }
 
+async function searchUnfiltered(db: Executor, request: RadiusRequest): Promise<RadiusResult> {
+  return parseResult(
+    await runStatement(db, createUnfilteredStatement(request), buildRequestColumns(request))
+  );
+}
+
+/** Rating order always scans first, because its token search reads the whole radius. */
+function shouldScanFirst({ sort, terms }: RadiusRequest): boolean {
+  return sort === 'rating' || terms.every(({ text }) => text.length < MIN_SELECTIVE_TERM_LENGTH);
+}
+
 /** Resolves to null if too few of the areas nearby pass the filter. */
 async function searchByScan(db: Executor, request: RadiusRequest): Promise<RadiusResult | null> {
-  const text = await runStatement(db, createScanStatement(request), buildRequestColumns(request));
+  const text = await runStatement(db, createScanStatement(request), {
+    ...buildRequestColumns(request),
+    ...buildFilterColumns(request),
+    scan_limit: ['bigint', request.rowLimit * SCANNED_ROWS_PER_MATCH[request.sort]],
+  });
   return text === '' ? null : parseResult(text);
 }
 
@@ -97,6 +117,7 @@ async function searchByTokens(db: Executor, request: RadiusRequest): Promise<Rad
     const result = parseResult(
       await runStatement(db, createTokenStatement(step), {
         ...buildRequestColumns(step),
+        ...buildFilterColumns(step),
         ...buildTokenColumns(step, wrapBbox(encloseSearchCircle(step))),
       })
     );
@@ -121,7 +142,10 @@ export async function searchRadius(
 
   for (const pass of listFilterPasses(query)) {
     const request = { ...window, ...pass, ...region };
-    const scanResult: RadiusResult | null = canScan ? await searchByScan(db, request) : null;
+    if (pass.tokenQuery === null) return searchUnfiltered(db, request);
+
+    const scanResult: RadiusResult | null =
+      canScan && shouldScanFirst(request) ? await searchByScan(db, request) : null;
     canScan = scanResult !== null;
     const result = scanResult ?? (await searchByTokens(db, request));
     if (result.matchCount > 0) return result;

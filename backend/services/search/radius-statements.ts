@@ -52,42 +52,46 @@ const DISTANCE = sql`(
 
 const CANDIDATE_COLUMNS = sql`id, rating_avg, rating_count, points, ${DISTANCE} as distance_m`;
 
+// The bounding box of a large area can hold the centre while its entrances are far away. These
+// extra rows keep a few such areas from widening the scan radius.
+const EXTRA_SAMPLE_SIZE = toConstantSql(6);
+
+const NEAREST_BY_BOUNDS = sql`
+  select * from area_search where bounds && request.box order by bounds <-> request.centre`;
+
 /**
- * A radius that holds the nearest `row_limit` matches: the greatest distance among any `row_limit`
- * of them. Null if there are fewer among the first `scan_limit` areas and the region holds more.
+ * A radius that holds the nearest `row_limit` matches, because it holds that many of the rows of
+ * `matchQuery`. Null if `matchQuery` has fewer rows.
  */
-function buildScanRadiusQuery(condition: SQL): SQL {
-  return sql`
-    select case
-      when count(*) = request.row_limit then least(max(${DISTANCE}), request.radius_m)
-      when not exists (select from area_search where bounds && request.box offset request.scan_limit)
-        then request.radius_m
-    end as radius_m
-    from (
-      select points from (
-        select * from area_search where bounds && request.box
-        order by bounds <-> request.centre limit request.scan_limit
-      ) scanned
-      where ${condition} limit request.row_limit
-    ) sample`;
+function buildSampleRadius(matchQuery: SQL): SQL {
+  return sql`(
+    select least(${DISTANCE}, request.radius_m)
+    from (${matchQuery} limit request.row_limit + ${EXTRA_SAMPLE_SIZE}) sample
+    order by 1 offset request.row_limit - 1 limit 1
+  )`;
 }
 
-/** A box around the scan radius, and its copy on the other side of the 180th meridian. */
-const SCAN_BOXES = sql`(
-  select array[scan_box, scan_box - point(sign(request.centre[0]) * 360, 0)]
-  from
-    lateral (select degrees((scan.radius_m + 0.001) / ${EARTH_RADIUS}) as lat_span) latitude,
-    lateral (
-      select least(180, lat_span / cos(radians(least(90, abs(request.centre[1]) + lat_span)))) as lon_span
-    ) longitude,
-    lateral (
-      select box(point(-lon_span, -lat_span), point(lon_span, lat_span)) + request.centre as scan_box offset 0
+/** A box around the circle of `radiusM`, and its copy on the other side of the 180th meridian. */
+function buildScanBoxes(radiusM: SQL): SQL {
+  return sql`(
+    select array[scan_box, scan_box - point(sign(request.centre[0]) * 360, 0)]
+    from (
+      select box(point(-lon_span, -lat_span), point(lon_span, lat_span)) + request.centre as scan_box
+      from
+        (select degrees((${radiusM} + 0.001) / ${EARTH_RADIUS}) as lat_span offset 0) latitude,
+        lateral (
+          select least(180, lat_span / cos(radians(least(90, abs(request.centre[1]) + lat_span)))) as lon_span
+        ) longitude
+      offset 0
     ) unwrapped
-)::box[]`;
+  )::box[]`;
+}
 
-function buildScanCandidateQuery(condition: SQL, sort: SortOrder): SQL {
+/** Rating order evaluates `scanRadiusM` only if the rated areas do not fill the page. */
+function buildScanCandidateQuery(condition: SQL, sort: SortOrder, scanRadiusM: SQL): SQL {
   const nearest = sql`
-    select ${CANDIDATE_COLUMNS} from area_search where bounds && any(${SCAN_BOXES}) and ${condition}`;
+    select ${CANDIDATE_COLUMNS} from area_search
+    where bounds && any(${buildScanBoxes(scanRadiusM)}) and ${condition}`;
   if (sort === 'distance') return nearest;
 
   return sql`
@@ -120,15 +124,41 @@ function buildPageQuery(candidateQuery: SQL, { sort, format }: StatementOptions)
     ), ','))`;
 }
 
-/** Searches outwards from the centre. Returns no row if the filter is too selective for that. */
+/** Searches outwards from the centre, for a filter that every area passes. */
+export function createUnfilteredStatement(options: StatementOptions): Statement {
+  return {
+    name: `search_unfiltered_${options.sort}_${options.format}`,
+    buildQuery: () => {
+      const scanRadiusM = sql`coalesce(${buildSampleRadius(NEAREST_BY_BOUNDS)}, request.radius_m)`;
+      return buildPageQuery(buildScanCandidateQuery(sql`true`, options.sort, scanRadiusM), options);
+    },
+  };
+}
+
+/**
+ * Searches outwards from the centre. Returns no row if the first `scan_limit` areas hold too few
+ * matches and the region holds more areas.
+ */
 export function createScanStatement(options: StatementOptions): Statement {
-  const condition = FILTER_CONDITIONS[options.textMode];
   return {
     name: `search_scan_${options.textMode}_${options.sort}_${options.format}`,
-    buildQuery: () => sql`
-      select (${buildPageQuery(buildScanCandidateQuery(condition, options.sort), options)})
-      from (${buildScanRadiusQuery(condition)} offset 0) scan
-      where scan.radius_m is not null`,
+    buildQuery: () => {
+      const condition = FILTER_CONDITIONS[options.textMode];
+      const sampleRadiusM = buildSampleRadius(
+        sql`select points from (${NEAREST_BY_BOUNDS} limit request.scan_limit) scanned where ${condition}`
+      );
+      const candidateQuery = buildScanCandidateQuery(condition, options.sort, sql`scan.radius_m`);
+      return sql`
+        select (${buildPageQuery(candidateQuery, options)})
+        from (
+          select coalesce(${sampleRadiusM}, case
+            when not exists (select from area_search where bounds && request.box offset request.scan_limit)
+              then request.radius_m
+          end) as radius_m
+          offset 0
+        ) scan
+        where scan.radius_m is not null`;
+    },
   };
 }
 

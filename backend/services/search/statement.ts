@@ -46,9 +46,8 @@ export async function runStatement(
   const prepared = cache.get(statement.name) ?? prepareStatement(db, statement, request);
   cache.set(statement.name, prepared);
 
-  const values = Object.fromEntries(
-    Object.entries(request).map(([name, [, value]]) => [name, value])
-  );
+  const values: Record<string, unknown> = {};
+  for (const name of Object.keys(request)) values[name] = request[name]?.[1];
   const [row] = await prepared.execute(values);
   return row?.result ?? '';
 }
