@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../db/client';
-import { buildCountedWrite } from './search/cell-counts';
+import { buildCellUpdate, buildCountedWrite, toRatingFlagsSql } from './search/cell-counts';
 import { buildCardInsert, buildSearchRowInsert } from './search/index-rows';
 
 async function indexAreas(tx: Executor, condition: SQL): Promise<void> {
@@ -20,11 +20,27 @@ export async function refreshAreaIndex(tx: Executor, areaIds: string[]): Promise
   await indexAreas(tx, condition);
 }
 
-/** Enough after a write that changed only the area's ratings. */
+/** Enough after a write that changed only the area's ratings. Needs the same lock. */
 export async function refreshAreaRating(tx: Executor, areaId: string): Promise<void> {
-  await tx.execute(sql`
+  const { rows } = await tx.execute<
+    Record<'oldFlags' | 'newFlags' | 'gridX' | 'gridY', number>
+  >(sql`
     update area_search set rating_avg = areas.rating_avg, rating_count = areas.rating_count
-    from areas where areas.id = ${areaId} and area_search.id = ${areaId}`);
+    from areas join area_search previous using (id)
+    where areas.id = ${areaId} and area_search.id = ${areaId}
+    returning
+      ${toRatingFlagsSql(sql`previous.rating_avg`)} as "oldFlags",
+      ${toRatingFlagsSql(sql`areas.rating_avg`)} as "newFlags",
+      previous.grid_x as "gridX", previous.grid_y as "gridY"`);
+  const [row] = rows;
+  if (!row || row.oldFlags === row.newFlags) return;
+
+  const cell = sql`${row.gridX}::int, ${row.gridY}::int`;
+  await tx.execute(
+    buildCellUpdate(
+      sql`values (${row.oldFlags}::int, ${cell}, -1), (${row.newFlags}::int, ${cell}, 1)`
+    )
+  );
 }
 
 /** Rebuilds every derived row. Until `tx` commits, searches read the old rows and writers wait. */

@@ -71,7 +71,7 @@ export const areaCells = pgTable(
     zoom: integer().notNull(),
     x: integer().notNull(),
     y: integer().notNull(),
-    /** The type and entrance bits of the counted areas, or 0 in the rows that count all areas. */
+    /** The counted areas' type and entrance bits, fact bits or half stars; 0 counts all areas. */
     flags: integer().notNull(),
     gridXSum: bigint({ mode: 'bigint' }).notNull(),
     gridYSum: bigint({ mode: 'bigint' }).notNull(),

@@ -2,7 +2,7 @@ import type { AreaType, VisitFact } from '@ferngate/domain/schemas/area';
 import type { AreaFilter } from '@ferngate/domain/schemas/search';
 import { sql, type SQL } from 'drizzle-orm';
 
-type FlagName = AreaType | 'parking' | 'transit' | VisitFact;
+export type FlagName = AreaType | 'parking' | 'transit' | VisitFact;
 
 /** Bit positions in `area_search.flags`. Changing one needs `rebuildAreaIndex`. */
 export const FLAG_BITS: Record<FlagName, number> = {

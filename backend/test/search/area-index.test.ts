@@ -28,8 +28,8 @@ beforeEach(async () => {
   });
 });
 
-async function countClusteredAreas() {
-  const { clusters } = (await visitor.get('/areas?bbox=0,40,20,55')).body;
+async function countClusteredAreas(filter = '') {
+  const { clusters } = (await visitor.get(`/areas?bbox=0,40,20,55&${filter}`)).body;
   return clusters.reduce((sum: number, { count }: { count: number }) => sum + count, 0);
 }
 
@@ -116,6 +116,25 @@ test('searches and viewports read the old rows while a rebuild is open', async (
     expect(await getBodies()).toEqual(bodiesBefore);
   });
   expect(await countClusteredAreas()).toBe(AREA_COUNT - 10);
+});
+
+test.each([
+  ['facts=dogs', AREA_COUNT],
+  ['facts=fee,dogs,fee', AREA_COUNT - 10],
+  ['minRating=3.5', AREA_COUNT],
+  ['minRating=3.6', AREA_COUNT - 10],
+  ['minRating=5', AREA_COUNT - 10],
+  ['minRating=4&facts=dogs', AREA_COUNT - 10],
+])('the clusters of %s count %i areas', async (filter, expectedCount) => {
+  await runTransaction(db, async (tx) => {
+    await tx.update(areas).set({ facts: ['dogs', 'fee'], ratingHistogram: [0, 0, 0, 0, 1] });
+    await tx
+      .update(areas)
+      .set({ facts: ['dogs', 'picnic'], ratingHistogram: [0, 0, 1, 1, 0] })
+      .where(inArray(areas.id, areaIds.slice(0, 10)));
+    await refreshAreaIndex(tx, areaIds);
+  });
+  expect(await countClusteredAreas(filter)).toBe(expectedCount);
 });
 
 test('a rating reaches the rating filter of searches and viewports', async () => {
