@@ -45,7 +45,7 @@ searchRoutes.openapi(
   async (c) =>
     sendJsonText<z.infer<typeof areasResponseSchema>>(
       c,
-      await findAreasAsJson(c.var.readDb, c.req.valid('query'))
+      await findAreasAsJson(c.get('readDb'), c.req.valid('query'))
     )
 );
 

@@ -30,7 +30,7 @@ export async function sendText(
   contentType: string
 ): Promise<Response> {
   c.header('Vary', 'Accept-Encoding, Authorization', { append: true });
-  if (!c.var.actor) {
+  if (!c.get('actor')) {
     const etag = `W/"${hash('sha1', text, 'base64url')}"`;
     c.header('Cache-Control', 'public, no-cache');
     c.header('ETag', etag);

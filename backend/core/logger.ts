@@ -1,6 +1,15 @@
-import { pino, type DestinationStream, type Level, type Logger } from 'pino';
+import {
+  destination as createDestination,
+  pino,
+  type DestinationStream,
+  type Level,
+  type Logger,
+} from 'pino';
 
 export type { Logger };
+
+// A write for each request costs about a twentieth of a search. Pino also flushes on exit.
+const STDOUT_OPTIONS = { sync: false, minLength: 8192, periodicFlush: 250 };
 
 interface LoggedError {
   type: string;
@@ -29,7 +38,7 @@ function serialiseError(error: unknown): LoggedError {
 /** Log an error under the key `error`, so that it passes through the redacting serialiser. */
 export function createLogger(
   level: Level | 'silent' = 'info',
-  destination?: DestinationStream
+  destination: DestinationStream = createDestination(STDOUT_OPTIONS)
 ): Logger {
   return pino({ level, serializers: { error: serialiseError } }, destination);
 }

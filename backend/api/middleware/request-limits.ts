@@ -19,7 +19,10 @@ export const limitBodySize: MiddlewareHandler = bodyLimit({
 
 /** Responds with 503 at once while the queue for database connections is full. */
 export const rejectOverload: MiddlewareHandler<AppEnv> = (c, next) => {
-  const queueLength = Math.max(c.var.db.$client.waitingCount, c.var.readDb.$client.waitingCount);
+  const queueLength = Math.max(
+    c.get('db').$client.waitingCount,
+    c.get('readDb').$client.waitingCount
+  );
   if (queueLength >= MAX_QUEUED_QUERIES) throw createUnavailableError();
   return next();
 };

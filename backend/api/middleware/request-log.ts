@@ -7,7 +7,7 @@ export const logRequest: MiddlewareHandler<AppEnv> = async (c, next) => {
   const startTime = performance.now();
   await next();
   const durationMs = Math.round(performance.now() - startTime);
-  c.var.logger.info(
+  c.get('logger').info(
     { method: c.req.method, route: routePath(c), status: c.res.status, durationMs },
     'Request completed'
   );
