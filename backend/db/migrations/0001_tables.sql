@@ -1,14 +1,47 @@
 CREATE TYPE "public"."area_status" AS ENUM('active', 'hidden', 'merged');--> statement-breakpoint
 CREATE TYPE "public"."area_type" AS ENUM('forest', 'meadow', 'water', 'rock', 'park', 'reserve', 'other');--> statement-breakpoint
 CREATE TYPE "public"."visit_fact" AS ENUM('dogs', 'wheelchair', 'toilets', 'playground', 'picnic', 'swimming', 'fee');--> statement-breakpoint
+CREATE TYPE "public"."mail_purpose" AS ENUM('sign_in', 'delete_account');--> statement-breakpoint
 CREATE TYPE "public"."comment_status" AS ENUM('visible', 'hidden');--> statement-breakpoint
 CREATE TYPE "public"."entrance_kind" AS ENUM('footpath', 'parking', 'transit', 'gate');--> statement-breakpoint
 CREATE TYPE "public"."log_target_type" AS ENUM('area', 'comment', 'user', 'entrance');--> statement-breakpoint
-CREATE TYPE "public"."moderation_action" AS ENUM('hide', 'auto_hide', 'dismiss', 'restore', 'merge', 'suspend', 'unsuspend', 'remove_entrance');--> statement-breakpoint
+CREATE TYPE "public"."moderation_action" AS ENUM('hide', 'dismiss', 'restore', 'reopen', 'auto_hide', 'merge', 'suspend', 'unsuspend', 'remove_entrance');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('wrong', 'duplicate', 'offensive', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_state" AS ENUM('open', 'resolved', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."target_type" AS ENUM('area', 'comment');--> statement-breakpoint
+CREATE TYPE "public"."place_key_kind" AS ENUM('name', 'alternate', 'word');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'moderator');--> statement-breakpoint
+CREATE TABLE "area_cards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"fields" text NOT NULL,
+	"sketch" text NOT NULL,
+	"entrances" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "area_cells" (
+	"zoom" integer NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"flags" integer NOT NULL,
+	"grid_x_sum" bigint NOT NULL,
+	"grid_y_sum" bigint NOT NULL,
+	"area_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "area_search" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flags" integer NOT NULL,
+	"grid_x" integer NOT NULL,
+	"grid_y" integer NOT NULL,
+	"rating_count" integer NOT NULL,
+	"rating_avg" double precision NOT NULL,
+	"bounds" "box" NOT NULL,
+	"outline_bounds" "box" NOT NULL,
+	"search_text" text NOT NULL,
+	"search_name" text NOT NULL,
+	"points" "point"[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "areas" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -57,6 +90,7 @@ CREATE TABLE "sessions" (
 CREATE TABLE "sign_in_links" (
 	"token_hash" "bytea" PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
+	"purpose" "mail_purpose" NOT NULL,
 	"code_hash" text NOT NULL,
 	"code_attempt_count" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
@@ -65,7 +99,8 @@ CREATE TABLE "sign_in_links" (
 CREATE TABLE "sign_in_requests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
-	"purpose" text NOT NULL,
+	"purpose" "mail_purpose" NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -122,6 +157,7 @@ CREATE TABLE "favourites" (
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"note_updated_at" timestamp (3) with time zone,
 	"moved_at" timestamp (3) with time zone,
+	"merged_at" timestamp (3) with time zone,
 	CONSTRAINT "favourites_user_id_area_id_pk" PRIMARY KEY("user_id","area_id"),
 	CONSTRAINT "favourites_note_length" CHECK (char_length("favourites"."note") between 0 and 200)
 );
@@ -149,8 +185,32 @@ CREATE TABLE "reports" (
 	"note" text DEFAULT '' NOT NULL,
 	"reported_text" text NOT NULL,
 	"state" "report_state" DEFAULT 'open' NOT NULL,
+	"closed_by_id" uuid,
+	"closed_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "reports_note_length" CHECK (char_length("reports"."note") between 0 and 500)
+);
+--> statement-breakpoint
+CREATE TABLE "place_keys" (
+	"place_id" text collate "C" NOT NULL,
+	"kind" "place_key_kind" NOT NULL,
+	"key" text collate "C" NOT NULL,
+	"population" integer NOT NULL,
+	"locality" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" text collate "C" PRIMARY KEY NOT NULL,
+	"source" text NOT NULL,
+	"name" text NOT NULL,
+	"region" text,
+	"country" text,
+	"population" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"alternate_names" text[] NOT NULL,
+	CONSTRAINT "places_population_valid" CHECK ("places"."population" >= 0),
+	CONSTRAINT "places_position_valid" CHECK (abs("places"."lat") <= 90 and abs("places"."lon") <= 180)
 );
 --> statement-breakpoint
 CREATE TABLE "ratings" (
@@ -200,10 +260,16 @@ ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_area_id_areas_id_fk"
 ALTER TABLE "reports" ADD CONSTRAINT "reports_area_id_areas_id_fk" FOREIGN KEY ("area_id") REFERENCES "public"."areas"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_closed_by_id_users_id_fk" FOREIGN KEY ("closed_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "place_keys" ADD CONSTRAINT "place_keys_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_area_id_areas_id_fk" FOREIGN KEY ("area_id") REFERENCES "public"."areas"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "area_cells_zoom_flags_x_y_index" ON "area_cells" USING btree ("zoom","flags","x","y");--> statement-breakpoint
+CREATE INDEX "area_search_rating_index" ON "area_search" USING gist ("bounds",(rating_avg + least(rating_count, 1000) * 1e-15::float8)) WHERE rating_count > 0;--> statement-breakpoint
+CREATE INDEX "area_search_featured_index" ON "area_search" USING btree ("rating_count") WHERE rating_avg >= 4;--> statement-breakpoint
+CREATE INDEX "area_search_tokens_index" ON "area_search" USING gin (build_search_tokens(search_name, search_text, flags, rating_avg, bounds)) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "areas_geometry_index" ON "areas" USING gist ("geometry");--> statement-breakpoint
 CREATE INDEX "areas_author_id_created_at_index" ON "areas" USING btree ("author_id","created_at") WHERE "areas"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "areas_merged_into_id_index" ON "areas" USING btree ("merged_into_id") WHERE "areas"."merged_into_id" is not null;--> statement-breakpoint
@@ -227,5 +293,10 @@ CREATE UNIQUE INDEX "reports_open_index" ON "reports" USING btree ("target_type"
 CREATE INDEX "reports_area_id_index" ON "reports" USING btree ("area_id");--> statement-breakpoint
 CREATE INDEX "reports_comment_id_index" ON "reports" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "place_keys_place_id_index" ON "place_keys" USING btree ("place_id");--> statement-breakpoint
+CREATE INDEX "place_keys_start_index" ON "place_keys" USING btree (length("key"),"key") WHERE "place_keys"."kind" <> 'word';--> statement-breakpoint
+CREATE INDEX "place_keys_end_index" ON "place_keys" USING btree (length("key"),reverse("key")) WHERE "place_keys"."kind" <> 'word';--> statement-breakpoint
+CREATE INDEX "place_keys_prefix_index" ON "place_keys" USING btree (length("population"::text),"key") WHERE "place_keys"."kind" <> 'alternate';--> statement-breakpoint
+CREATE INDEX "places_source_index" ON "places" USING btree ("source");--> statement-breakpoint
 CREATE INDEX "ratings_user_id_index" ON "ratings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");

@@ -1,1 +1,0 @@
-ALTER TABLE "favourites" ADD COLUMN "merged_at" timestamp (3) with time zone;

@@ -1,1 +1,0 @@
-CREATE INDEX "area_search_featured_index" ON "area_search" USING btree ("rating_count") WHERE rating_avg >= 4;

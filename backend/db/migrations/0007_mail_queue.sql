@@ -1,1 +1,0 @@
-ALTER TABLE "sign_in_requests" ADD COLUMN "next_attempt_at" timestamp (3) with time zone DEFAULT now() NOT NULL;

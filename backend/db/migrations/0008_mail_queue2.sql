@@ -1,1 +1,0 @@
-ALTER TABLE "sign_in_requests" DROP COLUMN "lease_expires_at";
