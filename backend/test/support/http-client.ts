@@ -4,7 +4,7 @@ export function createHttpClient(
   token?: string,
   headers: Record<string, string> = {}
 ) {
-  async function request(method: string, path: string, body?: unknown) {
+  async function sendRequest(method: string, path: string, body?: unknown) {
     const response = await fetch(baseUrl + path, {
       method,
       redirect: 'manual',
@@ -26,12 +26,12 @@ export function createHttpClient(
   }
 
   return {
-    request,
-    get: (path: string) => request('GET', path),
-    post: (path: string, body?: unknown) => request('POST', path, body),
-    put: (path: string, body?: unknown) => request('PUT', path, body),
-    patch: (path: string, body?: unknown) => request('PATCH', path, body),
-    delete: (path: string) => request('DELETE', path),
+    request: sendRequest,
+    get: (path: string) => sendRequest('GET', path),
+    post: (path: string, body?: unknown) => sendRequest('POST', path, body),
+    put: (path: string, body?: unknown) => sendRequest('PUT', path, body),
+    patch: (path: string, body?: unknown) => sendRequest('PATCH', path, body),
+    delete: (path: string) => sendRequest('DELETE', path),
   };
 }
 

@@ -125,7 +125,7 @@ export function createPhoneStorage(driver: StorageDriver): PhoneStorage {
     }
   }
 
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     return runExclusively(() =>
       operation().catch((error: unknown) => {
         if (error instanceof StorageError) throw error;
@@ -137,23 +137,25 @@ export function createPhoneStorage(driver: StorageDriver): PhoneStorage {
   }
 
   return {
-    read: (key, schema) => enqueue(() => readValue(key, schema)),
+    read: (key, schema) => enqueueOperation(() => readValue(key, schema)),
     readAll: (prefix, schema) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const keys = await findKeys([prefix]);
         const values = await Promise.all(keys.map((key) => readValue(key, schema)));
         return values.filter((value) => value !== undefined);
       }),
-    listKeys: (prefix) => enqueue(() => findKeys([prefix])),
-    write: (...entries) => enqueue(() => writeWithRetry(entries)),
-    remove: (...keys) => enqueue(() => removeKeys(keys)),
-    removeAll: (...prefixes) => enqueue(async () => removeKeys(await findKeys(prefixes))),
+    listKeys: (prefix) => enqueueOperation(() => findKeys([prefix])),
+    write: (...entries) => enqueueOperation(() => writeWithRetry(entries)),
+    remove: (...keys) => enqueueOperation(() => removeKeys(keys)),
+    removeAll: (...prefixes) => enqueueOperation(async () => removeKeys(await findKeys(prefixes))),
     removeOldest: (prefix, count) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const keys = [...(await loadSizeIndex()).keys()].filter((key) => key.startsWith(prefix));
         await removeKeys(keys.slice(0, -count));
       }),
     measureBytes: (prefix) =>
-      enqueue(async () => sumBytes(await loadSizeIndex(), (key) => key.startsWith(prefix))),
+      enqueueOperation(async () =>
+        sumBytes(await loadSizeIndex(), (key) => key.startsWith(prefix))
+      ),
   };
 }

@@ -15,7 +15,7 @@ export function createNetwork(server: FakeApi) {
     requests: [] as string[],
   };
 
-  async function delay(durationMs: number | undefined) {
+  async function simulateLatency(durationMs: number | undefined) {
     if (durationMs) await new Promise((resolve) => setTimeout(resolve, durationMs));
   }
 
@@ -27,7 +27,7 @@ export function createNetwork(server: FakeApi) {
     const delays = typeof fault === 'object' ? fault : {};
     if (fault === 'hang') return new Promise<never>(() => undefined);
 
-    await delay(delays.requestDelayMs);
+    await simulateLatency(delays.requestDelayMs);
     network.requests.push(request);
     const headers = config.headers.toJSON(true) as Record<string, string>;
     const response = await server.app.request(axios.getUri(config), {
@@ -36,7 +36,7 @@ export function createNetwork(server: FakeApi) {
       body: config.data,
     });
     const data = await response.text();
-    await delay(delays.responseDelayMs);
+    await simulateLatency(delays.responseDelayMs);
     if (fault === 'lost-response' || !network.isConnected) throw new Error('Connection reset');
     return {
       config,
