@@ -30,7 +30,7 @@ export interface SearchTerm {
 export interface SearchColumns {
   /** The folded name and alternate names, two spaces apart. */
   searchName: string;
-  /** The distinct folded words of the names and the description. */
+  /** The distinct folded words and Han syllables of the names and the description. */
   searchText: string;
 }
 
@@ -68,11 +68,13 @@ function toDelimitedSyllable(hanCharacter: string): string {
 
 /** Stores every spelling of Saint, so that a partly typed one matches too. */
 function listIndexedWords(text: string): string[] {
-  const words = foldWords(text).flatMap((word) =>
+  return foldWords(text).flatMap((word) =>
     SAINT_SPELLINGS.includes(word) ? SAINT_SPELLINGS : word
   );
-  const hanCharacters = text.normalize('NFKC').match(HAN_CHARACTERS_PATTERN) ?? [];
-  return [...words, ...hanCharacters.map(toDelimitedSyllable)];
+}
+
+function listHanSyllables(text: string): string[] {
+  return (text.normalize('NFKC').match(HAN_CHARACTERS_PATTERN) ?? []).map(toDelimitedSyllable);
 }
 
 export function buildSearchColumns(area: {
@@ -81,7 +83,11 @@ export function buildSearchColumns(area: {
   description: string;
 }): SearchColumns {
   const names = [area.name, ...area.alternateNames].map(listIndexedWords);
-  const distinctWords = new Set([...names.flat(), ...listIndexedWords(area.description)]);
+  const distinctWords = new Set([
+    ...names.flat(),
+    ...listIndexedWords(area.description),
+    ...[area.name, ...area.alternateNames, area.description].flatMap(listHanSyllables),
+  ]);
   return {
     searchName: names.map((words) => ` ${words.join(' ')} `).join(''),
     searchText: ` ${[...distinctWords].join(' ')} `,

@@ -51,6 +51,11 @@ test.each(['黄山', '水库', 'Church Hill'])('one Han character does not match
   expect(matchExactly('湖', name)).toBe(false);
 });
 
+test('searchName holds only the folded name, which imports compare', () => {
+  const columns = buildSearchColumns({ name: '西湖', alternateNames: [], description: '' });
+  expect(columns.searchName).toBe(' xihu ');
+});
+
 test('every term must match', () => {
   expect(matchExactly('blue pond', 'Blue Lake')).toBe(false);
 });
