@@ -76,6 +76,23 @@ test('scrolling loads the next page', async ({ page, createArea }) => {
   await expect(page.getByText('Wood 21')).toBeVisible();
 });
 
+test('the results keep their scroll position behind Area Detail', async ({ page, createArea }) => {
+  for (let index = 1; index <= 10; index++) {
+    await createArea({ name: `Wood ${index}`, centre: movePoint(DEFAULT_CENTRE, index * 500, 0) });
+  }
+  await setPosition(page, DEFAULT_CENTRE);
+  await page.goto('/');
+  await getCards(page).first().hover();
+  await page.mouse.wheel(0, 5000);
+  const lastCard = getCards(page).filter({ hasText: 'Wood 10' });
+
+  await lastCard.click();
+  await expect(page.getByText('No comments yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(lastCard).toBeInViewport();
+});
+
 test('the filter sheet takes the focus and returns it', async ({ page }) => {
   await page.goto('/');
   const filtersButton = page.getByRole('button', { name: 'Filters', exact: true });
