@@ -1,12 +1,16 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { promisify } from 'node:util';
 import type { DevAddresses } from './addresses';
 
 const APP_DIRECTORY = new URL('app/', import.meta.url);
 const EXPO_CLI_PATH = createRequire(APP_DIRECTORY).resolve('expo/bin/cli');
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+
+/** By default Metro leaves cores idle, and starts only one worker on two. */
+export const WORKER_ARGUMENTS = ['--max-workers', String(availableParallelism())];
 
 /** With these settings Expo contacts none of its services, so it also starts with no network. */
 function buildExpoEnvironment(apiUrl: string): NodeJS.ProcessEnv {
@@ -22,7 +26,15 @@ function buildExpoEnvironment(apiUrl: string): NodeJS.ProcessEnv {
 export async function exportWebApp(outputDirectory: string, apiUrl: string): Promise<void> {
   await promisify(execFile)(
     process.execPath,
-    [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', outputDirectory],
+    [
+      EXPO_CLI_PATH,
+      'export',
+      '--platform',
+      'web',
+      '--output-dir',
+      outputDirectory,
+      ...WORKER_ARGUMENTS,
+    ],
     { cwd: APP_DIRECTORY, env: buildExpoEnvironment(apiUrl) }
   );
 }

@@ -1,4 +1,4 @@
-import XmlBuilder from 'fast-xml-builder';
+import { escapeUTF8 } from 'entities/escape';
 import { listParts, toLatLon } from './geometry';
 import { getEntranceName } from './labels';
 import type { Area } from './schemas/area';
@@ -22,16 +22,19 @@ const MAX_FILE_STEM_LENGTH = 60;
 // XML 1.0 has no escape for a character outside these ranges.
 const NON_XML_CHARACTER_PATTERN = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
-const xmlBuilder = new XmlBuilder({ ignoreAttributes: false, suppressEmptyNode: true });
-
-/** Returns undefined for empty text, so that the builder omits the element. */
-function toElementText(text: string | null): string | undefined {
-  return text?.replace(NON_XML_CHARACTER_PATTERN, '') || undefined;
+/** Builds an element for each key of `textsByTag`, in order, and omits those with no text. */
+function buildTextElements(textsByTag: Record<string, string | null | undefined>): string {
+  return Object.entries(textsByTag)
+    .map(([tag, text]) => {
+      const xmlText = text?.replace(NON_XML_CHARACTER_PATTERN, '');
+      return xmlText ? `<${tag}>${escapeUTF8(xmlText)}</${tag}>` : '';
+    })
+    .join('');
 }
 
 /** GPX coordinates are `xsd:decimal`, which has no exponent notation. */
-function toPointAttributes({ lat, lon }: LatLon): Record<string, string> {
-  return { '@_lat': lat.toFixed(COORDINATE_DECIMALS), '@_lon': lon.toFixed(COORDINATE_DECIMALS) };
+function buildPointAttributes({ lat, lon }: LatLon): string {
+  return `lat="${lat.toFixed(COORDINATE_DECIMALS)}" lon="${lon.toFixed(COORDINATE_DECIMALS)}"`;
 }
 
 /** Builds a waypoint for each entrance, or one approximate waypoint for an area with none. */
@@ -48,28 +51,31 @@ export function buildGpxWaypoints(
     kind: undefined,
   };
   const waypoints = (entrancePoints.length > 0 ? entrancePoints : [approximatePoint]).map(
-    (point) => ({
-      ...toPointAttributes(point),
-      name: toElementText(`${area.name} – ${point.label}`),
-      src: toElementText(area.credit),
-      type: point.kind,
-    })
+    (point) => {
+      const details = buildTextElements({
+        name: `${area.name} – ${point.label}`,
+        src: area.credit,
+        type: point.kind,
+      });
+      return `<wpt ${buildPointAttributes(point)}>${details}</wpt>`;
+    }
   );
-  return `${xmlBuilder.build({ wpt: waypoints })}\n`;
+  return `${waypoints.join('')}\n`;
 }
 
 /** Builds one track, with a segment for each ring of the outline. */
 export function buildGpxTrack(area: Omit<GpxArea, 'entrances' | 'interiorPoint'>): string {
-  const track = {
-    name: toElementText(area.name),
-    desc: toElementText(area.description),
-    src: toElementText(area.credit),
+  const details = buildTextElements({
+    name: area.name,
+    desc: area.description,
+    src: area.credit,
     type: area.type,
-    trkseg: listParts(area.geometry)
-      .flat()
-      .map((ring) => ({ trkpt: ring.map((position) => toPointAttributes(toLatLon(position))) })),
-  };
-  return `${xmlBuilder.build({ trk: track })}\n`;
+  });
+  const segments = listParts(area.geometry)
+    .flat()
+    .map((ring) => ring.map((position) => `<trkpt ${buildPointAttributes(toLatLon(position))}/>`))
+    .map((points) => `<trkseg>${points.join('')}</trkseg>`);
+  return `<trk>${details}${segments.join('')}</trk>\n`;
 }
 
 /** The GPX schema requires every waypoint to precede the first track. */

@@ -66,6 +66,5 @@ export function createBaseConfig(assetDirectory: string): ExpoConfig {
         },
       ],
     ],
-    experiments: { reactCompiler: true },
   };
 }

@@ -1,6 +1,7 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { WORKER_ARGUMENTS } from '@ferngate/dev/expo';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { RELEASE_API_URL, runExpo } from './expo-cli';
 
@@ -11,6 +12,15 @@ let outputDirectory: string;
 
 async function readJson(relativePath: string) {
   return JSON.parse(await readFile(path.join(outputDirectory, relativePath), 'utf8'));
+}
+
+async function readBundlePath(platform: string): Promise<string> {
+  return (await readJson('metadata.json')).fileMetadata[platform].bundle;
+}
+
+/** Replaces the contents of `outputDirectory`. */
+function exportApp(...args: string[]) {
+  return runExpo(['export', '--output-dir', outputDirectory, ...WORKER_ARGUMENTS, ...args]);
 }
 
 beforeAll(async () => {
@@ -30,9 +40,7 @@ describe('the API address', () => {
 });
 
 describe('the release export', () => {
-  beforeAll(() =>
-    runExpo(['export', '--source-maps', '--dump-assetmap', '--output-dir', outputDirectory])
-  );
+  beforeAll(() => exportApp('--dump-assetmap'));
 
   it('holds three text fonts and one icon font', async () => {
     const assets = Object.values<{ name: string; type: string }>(await readJson('assetmap.json'));
@@ -41,18 +49,15 @@ describe('the release export', () => {
       'Fraunces_600SemiBold',
       'Inter_400Regular',
       'Inter_600SemiBold',
-      'MaterialCommunityIcons',
+      'materialdesignicons-webfont',
     ]);
   });
 
   describe.each(['ios', 'android'])('for %s', (platform) => {
     let bundle: Buffer;
-    let sourcePaths: string[];
 
     beforeAll(async () => {
-      const bundlePath = (await readJson('metadata.json')).fileMetadata[platform].bundle;
-      bundle = await readFile(path.join(outputDirectory, bundlePath));
-      sourcePaths = (await readJson(`${bundlePath}.map`)).sources;
+      bundle = await readFile(path.join(outputDirectory, await readBundlePath(platform)));
     });
 
     it('is Hermes bytecode', () => {
@@ -63,19 +68,26 @@ describe('the release export', () => {
       expect(bundle.length).toBeLessThan(MAX_BUNDLE_BYTES);
     });
 
-    it('takes source from domain/ and frontend/, and nothing from dev/', () => {
-      const directories = sourcePaths
-        .filter((sourcePath) => sourcePath.startsWith('/') && !sourcePath.includes('node_modules'))
-        .map((sourcePath) => sourcePath.split('/')[1]);
-      expect(new Set(directories)).toEqual(new Set(['domain', 'frontend']));
-    });
-
     it('holds the API address', () => {
       expect(bundle.includes(RELEASE_API_URL)).toBe(true);
     });
 
     it('holds the compiled theme', () => {
       expect(bundle.includes('--muted-foreground')).toBe(true);
+    });
+  });
+
+  // Only a source map names the files. The app has no platform-specific files, so one map is enough.
+  describe('with a source map', () => {
+    beforeAll(() => exportApp('--source-maps', '--platform', 'android'));
+
+    it('takes source from domain/ and frontend/, and nothing from dev/', async () => {
+      const sourcePaths: string[] = (await readJson(`${await readBundlePath('android')}.map`))
+        .sources;
+      const directories = sourcePaths
+        .filter((sourcePath) => sourcePath.startsWith('/') && !sourcePath.includes('node_modules'))
+        .map((sourcePath) => sourcePath.split('/')[1]);
+      expect(new Set(directories)).toEqual(new Set(['domain', 'frontend']));
     });
   });
 });

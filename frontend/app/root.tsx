@@ -3,10 +3,11 @@ import '../global.css';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import iconFont from '@mdi/font/fonts/materialdesignicons-webfont.ttf';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { ICON_FONT_FAMILY } from '@/components/ui/icon-glyphs';
 import type { Dependencies } from '@/hooks/use-dependencies';
 import { FONT_FAMILIES } from '@/lib/theme';
 import { Providers } from './providers';
@@ -16,7 +17,7 @@ const FONT_ASSETS = {
   [FONT_FAMILIES.sans]: Inter_400Regular,
   [FONT_FAMILIES.strong]: Inter_600SemiBold,
   [FONT_FAMILIES.heading]: Fraunces_600SemiBold,
-  ...MaterialCommunityIcons.font,
+  [ICON_FONT_FAMILY]: iconFont,
 };
 
 void SplashScreen.preventAutoHideAsync();

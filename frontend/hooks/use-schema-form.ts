@@ -1,5 +1,4 @@
 import { ApiError } from '@ferngate/domain/errors';
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   useForm,
   type FieldPath,
@@ -10,6 +9,7 @@ import {
 import type { z } from 'zod';
 import { confirmDiscard } from '@/components/ui/confirm-discard';
 import { getErrorMessage } from '@/lib/errors';
+import { createResolver } from '@/lib/form-resolver';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> extends Pick<
   UseFormProps<Input>,
@@ -45,7 +45,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     setError,
     setFocus,
     formState: { errors, isSubmitting },
-  } = useForm<Input, unknown, Output>({ ...formProps, resolver: zodResolver(schema) });
+  } = useForm<Input, unknown, Output>({ ...formProps, resolver: createResolver(schema) });
 
   function isFormField(field: string | undefined): field is FieldPath<Input> {
     return field !== undefined && field in getValues();

@@ -1,5 +1,4 @@
 import { areaDetailsSchema, type AreaDetails } from '@ferngate/domain/schemas/area';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
@@ -8,6 +7,7 @@ import { FormScreen } from '@/components/ui/form-screen';
 import type { ScreenHeaderProps } from '@/components/ui/screen-header';
 import type { SaveAreaMutation } from '@/hooks/use-area-mutations';
 import { getErrorMessage, hasStatus, NetworkError } from '@/lib/errors';
+import { createResolver } from '@/lib/form-resolver';
 import { getDraftPolygon } from '@/lib/outline-draft';
 import { isStaleError } from '@/services/save-area-draft';
 import type { AreaDraft, DetailsDraft } from '@/types/area-draft';
@@ -30,7 +30,7 @@ export function DetailsStep({
 }: DetailsStepProps): ReactNode {
   const { mutate: saveArea, reset: dismissError, isPending, error } = saveMutation;
   const { control, handleSubmit, subscribe } = useForm<AreaDetails>({
-    resolver: zodResolver(areaDetailsSchema),
+    resolver: createResolver(areaDetailsSchema),
     defaultValues: draft.details,
   });
 

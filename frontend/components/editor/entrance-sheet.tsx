@@ -1,10 +1,10 @@
 import type { EntranceCreate } from '@ferngate/domain/schemas/entrance';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { createResolver } from '@/lib/form-resolver';
 import { DEFAULT_ENTRANCE_VALUES, EntranceFields, entranceFormSchema } from './entrance-fields';
 
 type EntranceCallback = (entrance: EntranceCreate) => void;
@@ -25,7 +25,7 @@ export function EntranceSheet({
   onRemove,
 }: EntranceSheetProps): ReactNode {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(entranceFormSchema),
+    resolver: createResolver(entranceFormSchema),
     values: entrance ?? DEFAULT_ENTRANCE_VALUES,
   });
 

@@ -1,10 +1,10 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ColourRole } from '@ferngate/domain/palette';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
+import { ICON_CODE_POINTS, ICON_FONT_FAMILY } from './icon-glyphs';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof ICON_CODE_POINTS;
 
 interface IconProps {
   /** A list is drawn as a row in one text node, which is cheaper for a list row to recycle. */
@@ -19,7 +19,7 @@ interface IconProps {
  */
 export function Icon({ name, size = 20, colour = 'foreground' }: IconProps): ReactNode {
   const palette = usePalette();
-  const codePoints = [name].flat().map((key) => Number(MaterialCommunityIcons.glyphMap[key]));
+  const codePoints = [name].flat().map((key) => ICON_CODE_POINTS[key]);
   return (
     <Text
       aria-hidden
@@ -35,6 +35,6 @@ export function Icon({ name, size = 20, colour = 'foreground' }: IconProps): Rea
 }
 
 const styles = StyleSheet.create({
-  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: 'none' },
+  glyph: { fontFamily: ICON_FONT_FAMILY, userSelect: 'none' },
   row: { letterSpacing: 4 },
 });
