@@ -2,6 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+/** FlashList's default on a phone, in points. Its default in a browser is twice that. */
+const DRAW_DISTANCE = 250;
+
 interface RecyclingListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
@@ -28,6 +31,7 @@ export function RecyclingList<Item>(props: RecyclingListProps<Item>): ReactNode 
   return (
     <FlashList
       CellRendererComponent={Cell}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}
     />

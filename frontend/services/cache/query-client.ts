@@ -7,7 +7,8 @@ const STALE_TIME_MS = 30_000;
 
 /** Called for the response that a query keeps, and never for a cancelled or superseded one. */
 interface ResponseHandlers extends Record<string, unknown> {
-  onData?(data: unknown): Promise<void>;
+  /** `isNextPage` means that only the last page of `data` is new. */
+  onData?(data: unknown, context: { isNextPage: boolean }): Promise<void>;
   onError?(error: Error): Promise<void>;
 }
 
@@ -20,7 +21,10 @@ declare module '@tanstack/react-query' {
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({
-      onSuccess: (data, query) => void query.meta?.onData?.(data).catch(ignoreCacheError),
+      onSuccess(data, query) {
+        const isNextPage = query.state.fetchMeta?.fetchMore?.direction === 'forward';
+        void query.meta?.onData?.(data, { isNextPage }).catch(ignoreCacheError);
+      },
       onError(error, query) {
         // A query keeps its data through errors, so a later network error would show it again.
         if (hasStatus(error, 404)) query.setState({ data: undefined });

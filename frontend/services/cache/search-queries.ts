@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@ferngate/domain/limits';
 import type { AreaCard } from '@ferngate/domain/schemas/area';
 import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
 import {
@@ -9,7 +10,14 @@ import {
 } from '@/lib/pages';
 import { queryKeys, type AreaSearch } from '@/lib/query-keys';
 import type { CacheContext } from '@/services/cache/cache-context';
-import { readResults, updateResults, writeResults } from '@/services/storage/result-storage';
+import {
+  MAX_STORED_CARD_COUNT,
+  readResults,
+  updateResults,
+  writeResults,
+} from '@/services/storage/result-storage';
+
+const STORED_PAGE_COUNT = Math.ceil(MAX_STORED_CARD_COUNT / PAGE_SIZE);
 
 /** Each search has its own key, so a late response can never replace a newer search's. */
 export function getSearchOptions(
@@ -21,7 +29,13 @@ export function getSearchOptions(
   return {
     ...options,
     queryFn: ({ pageParam, signal }) => api.searchAreas({ ...search, page: pageParam }, signal),
-    meta: { onData: (data: Pages<AreaCard>) => writeResults(storage, search, flattenPages(data)) },
+    meta: {
+      async onData(data: Pages<AreaCard>, { isNextPage }) {
+        // Rewriting the same cards for each later page would drop frames while the list scrolls.
+        if (isNextPage && data.pages.length > STORED_PAGE_COUNT) return;
+        await writeResults(storage, search, flattenPages(data));
+      },
+    },
   };
 }
 

@@ -10,7 +10,7 @@ import type { StorageKey } from '@/services/storage/storage-limits';
 
 const RESULTS_PREFIX = 'cache/results/';
 const MAX_SEARCH_COUNT = 12;
-const MAX_CARD_COUNT = 100;
+export const MAX_STORED_CARD_COUNT = 100;
 /** Centres that round to the same hundredth of a degree, about 1 km, share a key. */
 const CENTRE_DECIMALS = 2;
 
@@ -29,7 +29,7 @@ export async function writeResults(
   const cell = [centre.lat, centre.lon].map((degrees) => degrees.toFixed(CENTRE_DECIMALS)).join();
   await storage.write([
     `${getFilterPrefix(search)}${cell}`,
-    { centre, cards: cards.slice(0, MAX_CARD_COUNT) },
+    { centre, cards: cards.slice(0, MAX_STORED_CARD_COUNT) },
   ]);
   await storage.removeOldest(RESULTS_PREFIX, MAX_SEARCH_COUNT);
 }
