@@ -7,3 +7,11 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/*
+ * An export turns Tailwind's prefixed placeholder rule into `:placeholder-shown`, which gives an
+ * empty field and its caret a grey of low contrast.
+ */
+[placeholder]:placeholder-shown {
+  color: rgb(var(--foreground));
+}
