@@ -5,9 +5,10 @@ import type { Area } from '@ferngate/domain/schemas/area';
 import type { LatLon } from '@ferngate/domain/schemas/common';
 import type { Entrance } from '@ferngate/domain/schemas/entrance';
 import type { Bbox, Outline, Ring } from '@ferngate/domain/schemas/geometry';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../db/client';
 import { toIsoStringSql } from '../db/column-types';
+import { cachePreparedQuery } from '../db/prepared-query';
 import { areas } from '../db/schema/areas';
 import { entrances } from '../db/schema/entrances';
 import { ratings } from '../db/schema/ratings';
@@ -69,19 +70,26 @@ const AREA_COLUMNS = {
   updatedAt: toIsoStringSql(areas.updatedAt),
 };
 
+function isRatingBy(userId: string | null | Placeholder): SQL {
+  return sql`${ratings.areaId} = ${areas.id} and ${ratings.userId} = ${userId}`;
+}
+
+function omitMyRating({ myRating, ...area }: Area): Area {
+  return area;
+}
+
 /** Loads areas in full, whatever their status: `condition` must exclude what `actor` may not see. */
 export async function selectAreas(
   db: Executor,
   actor: Actor | null,
   condition: SQL | undefined
 ): Promise<Area[]> {
-  const isOwnRating = actor ? eq(ratings.userId, actor.id) : sql`false`;
   const rows = await db
     .select(AREA_COLUMNS)
     .from(areas)
-    .leftJoin(ratings, and(eq(ratings.areaId, areas.id), isOwnRating))
+    .leftJoin(ratings, isRatingBy(actor?.id ?? null))
     .where(condition);
-  return actor ? rows : rows.map(({ myRating, ...area }) => area);
+  return actor ? rows : rows.map(omitMyRating);
 }
 
 /** Like `selectAreas`, in the order of `areaIds`. */
@@ -105,9 +113,18 @@ export function assertAreaVisible<Row extends Pick<Area, 'status' | 'authorId'>>
   }
 }
 
+const getAreaQuery = cachePreparedQuery((db) =>
+  db
+    .select(AREA_COLUMNS)
+    .from(areas)
+    .leftJoin(ratings, isRatingBy(sql.placeholder('userId')))
+    .where(eq(areas.id, toSurvivorIdSql(sql.placeholder('areaId'))))
+    .prepare('get_area')
+);
+
 /** Returns the area, or its survivor. Throws 404 if it is missing or hidden from `actor`. */
 export async function getArea(db: Executor, actor: Actor | null, areaId: string): Promise<Area> {
-  const [area] = await selectAreas(db, actor, eq(areas.id, toSurvivorIdSql(areaId)));
+  const [area] = await getAreaQuery(db).execute({ areaId, userId: actor?.id ?? null });
   assertAreaVisible(actor, area);
-  return area;
+  return actor ? area : omitMyRating(area);
 }

@@ -1,5 +1,5 @@
 import { createNotFoundError } from '@ferngate/domain/errors';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/client';
 import { areas } from '../db/schema/areas';
 
@@ -9,7 +9,7 @@ export type LockedArea = Pick<
 >;
 
 /** The id of the area that `areaId` was merged into, or else `areaId` itself. */
-export function toSurvivorIdSql(areaId: string): SQL<string> {
+export function toSurvivorIdSql(areaId: string | Placeholder): SQL<string> {
   return sql`(select coalesce(requested.merged_into_id, requested.id) from areas requested where requested.id = ${areaId})`;
 }
 

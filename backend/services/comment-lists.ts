@@ -6,9 +6,10 @@ import {
   type CommentWithArea,
 } from '@ferngate/domain/schemas/comment';
 import type { Page } from '@ferngate/domain/schemas/common';
-import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../db/client';
 import { toIsoStringSql } from '../db/column-types';
+import { cachePreparedQuery } from '../db/prepared-query';
 import { areas } from '../db/schema/areas';
 import { comments } from '../db/schema/comments';
 import { blocks } from '../db/schema/users';
@@ -28,14 +29,20 @@ export const COMMENT_COLUMNS = {
 
 const NEWEST_FIRST = [desc(comments.createdAt), desc(comments.id)];
 
-function isCommentListedFor(actor: Actor | null): SQL | undefined {
-  const isVisible = eq(comments.status, 'visible');
-  if (!actor) return isVisible;
-  return and(
-    isModerator(actor) ? undefined : or(isVisible, eq(comments.userId, actor.id)),
-    sql`not exists (select from ${blocks} where ${blocks.userId} = ${actor.id} and ${blocks.blockedUserId} = ${comments.userId})`
-  );
-}
+const getCommentPageQuery = cachePreparedQuery((db) => {
+  // Null for a visitor, so that it equals no author and no blocker.
+  const readerId = sql.placeholder('readerId');
+  const isShown = sql`(${comments.status} = 'visible' or ${comments.userId} = ${readerId} or ${sql.placeholder('isModerator')})`;
+  const isBlocked = sql`exists (select from ${blocks} where ${blocks.userId} = ${readerId} and ${blocks.blockedUserId} = ${comments.userId})`;
+  return db
+    .select(COMMENT_COLUMNS)
+    .from(comments)
+    .where(and(eq(comments.areaId, sql.placeholder('areaId')), isShown, not(isBlocked)))
+    .orderBy(...NEWEST_FIRST)
+    .limit(PAGE_FETCH_LIMIT)
+    .offset(sql.placeholder('offset'))
+    .prepare('get_comment_page');
+});
 
 /** For an area that the caller has already found visible to `actor`. */
 export async function selectCommentPage(
@@ -44,13 +51,12 @@ export async function selectCommentPage(
   areaId: string,
   page: number
 ): Promise<Page<Comment>> {
-  const rows = await db
-    .select(COMMENT_COLUMNS)
-    .from(comments)
-    .where(and(eq(comments.areaId, areaId), isCommentListedFor(actor)))
-    .orderBy(...NEWEST_FIRST)
-    .limit(PAGE_FETCH_LIMIT)
-    .offset(getPageOffset(page));
+  const rows = await getCommentPageQuery(db).execute({
+    areaId,
+    readerId: actor?.id ?? null,
+    isModerator: isModerator(actor),
+    offset: getPageOffset(page),
+  });
   return buildPage(rows, page);
 }
 
