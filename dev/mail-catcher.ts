@@ -11,7 +11,7 @@ const LINK_PATTERN = /https?:\/\/\S+[?&]token=\S+/;
 const CODE_PATTERN = new RegExp(`(?<!\\S)\\d{${SIGN_IN_CODE_LENGTH}}(?!\\S)`);
 
 /** `link`, `token` and `code` are read from the text part, and are empty if it has none. */
-export interface CaughtMail {
+interface CaughtMail {
   to: string;
   subject: string;
   text: string;

@@ -20,7 +20,7 @@ export const faultSchema = z.object({
   /** How many requests fail. Defaults to all, until the fault is cleared. */
   count: z.int().positive().optional(),
 });
-export type Fault = z.infer<typeof faultSchema>;
+type Fault = z.infer<typeof faultSchema>;
 
 export interface FaultSwitch {
   /** Replaces the current fault. Null clears it. */

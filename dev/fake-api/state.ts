@@ -22,7 +22,7 @@ export interface StoredSession {
   lastUsedAt: Date;
 }
 
-export interface SignInMail {
+interface SignInMail {
   email: string;
   token: string;
   code: string;

@@ -73,7 +73,7 @@ export interface SampleOptions {
 export const DEV_SAMPLE: SampleOptions = { areaCount: 20_000, seed: 1 };
 
 /** One member's rating of an area, with the comment that they left. */
-export interface SampleReview {
+interface SampleReview {
   userId: string;
   stars: number;
   comment: { id: string; text: string } | null;

@@ -13,7 +13,7 @@ import { skipRowsByReason } from './sql-helpers';
 
 export const NO_NAME_REASON = 'no name';
 
-export interface ImportedArea extends AreaDetails {
+interface ImportedArea extends AreaDetails {
   sourceId: string | null;
   alternateNames: string[];
   polygons: Ring[][];

@@ -4,7 +4,7 @@ import type { MapMarker } from '@/types/map-view';
 export const MARKER_TARGET_SIZE = 44;
 const MIN_BADGE_SPACING = 30;
 
-export interface PlacedMarker {
+interface PlacedMarker {
   marker: MapMarker;
   point: Point;
 }
