@@ -1,11 +1,18 @@
 import { formatCount } from '@ferngate/domain/format';
 import type { Session, User } from '@ferngate/domain/schemas/account';
 import { askToConfirm } from '@/components/ui/confirm';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { getDataLayer } from '@/services/active-data-layer';
-import { countDrafts } from '@/store/draft-store';
+import { archiveDrafts, countDrafts, restoreArchivedDrafts } from '@/store/draft-store';
+import { useSessionStore } from '@/store/session-store';
 
-export function startSession(session: Session): Promise<void> {
-  return getDataLayer().session.start(session);
+/** A member who did not sign out was not warned, so their drafts stay stored for their return. */
+export async function startSession(session: Session): Promise<void> {
+  const { user, expiredUser } = useSessionStore.getState();
+  const ownerId = (user ?? expiredUser)?.id;
+  if (ownerId && ownerId !== session.user.id) await archiveDrafts(ownerId).catch(showErrorToast);
+  await getDataLayer().session.start(session);
+  await restoreArchivedDrafts(session.user.id).catch(showErrorToast);
 }
 
 export function updateSessionUser(user: User): void {

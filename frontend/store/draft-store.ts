@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { appStorage } from '@/services/storage/app-storage';
 import { createPersistStorage } from '@/services/storage/persist-storage';
 import { areaDraftSchema, type AreaDraft } from '@/types/area-draft';
 
@@ -31,4 +32,17 @@ export function countDrafts(): number {
 
 export function clearDrafts(): void {
   useDraftStore.setState({ drafts: {} });
+}
+
+/** Copies the drafts to a key that a change of account does not clear. */
+export async function archiveDrafts(userId: string): Promise<void> {
+  if (countDrafts() === 0) return;
+  await appStorage.write([`device/drafts/${userId}`, useDraftStore.getState()]);
+}
+
+export async function restoreArchivedDrafts(userId: string): Promise<void> {
+  const archive = await appStorage.read(`device/drafts/${userId}`, draftStateSchema);
+  if (!archive) return;
+  useDraftStore.setState(({ drafts }) => ({ drafts: { ...archive.drafts, ...drafts } }));
+  await appStorage.remove(`device/drafts/${userId}`);
 }

@@ -2,11 +2,12 @@ import { createNotFoundError } from '@ferngate/domain/errors';
 import { tripPackQuerySchema } from '@ferngate/domain/schemas/search';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { NetworkError } from '@/lib/errors';
 import type { OutboxEntry } from '@/services/outbox/change';
 import { getEntryKey } from '@/services/outbox/entry-store';
+import { endSession, startSession } from '@/services/session';
 import { appStorage } from '@/services/storage/app-storage';
 import { writeTrip } from '@/services/storage/trip-storage';
 import { countDrafts, useDraftStore } from '@/store/draft-store';
@@ -128,5 +129,34 @@ describe('started offline on the storage of format version 1, the app', () => {
     await pressButton(/^Near /);
 
     expect(await screen.findByText('High Pasture')).toBeOnTheScreen();
+  });
+});
+
+describe('after another member signs in, the first member’s draft', () => {
+  const { drafts } = JSON.parse(storageVersion1['ferngate/member/drafts']).value;
+
+  beforeEach(async () => {
+    await renderApp({ tab: 'Profile', user });
+    useDraftStore.setState({ drafts });
+    await act(() => startSession({ token: 'other-token', user: createUser() }));
+  });
+
+  test('is hidden from the other member', () => {
+    expect(countDrafts()).toBe(0);
+  });
+
+  test('returns with its author, also after the other member signed out', async () => {
+    await act(endSession);
+    await act(() => startSession({ token: 'new-token', user }));
+
+    expect(useDraftStore.getState().drafts).toEqual(drafts);
+  });
+
+  test('is gone once its author has returned and signed out', async () => {
+    await act(() => startSession({ token: 'new-token', user }));
+    await act(endSession);
+    await act(() => startSession({ token: 'newer-token', user }));
+
+    expect(countDrafts()).toBe(0);
   });
 });
